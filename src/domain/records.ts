@@ -158,3 +158,17 @@ export type RecordByTable = {
 };
 
 export type TableName = keyof RecordByTable;
+
+/** Parents come before the records that refer to them. */
+export const TABLE_NAMES: TableName[] = [
+  'settings',
+  'routines',
+  'instruments',
+  'mouthpieces',
+  'reeds',
+  'sessions',
+  'recordings',
+  'adjustments',
+];
+
+export type RecordSet = { [T in TableName]?: RecordByTable[T][] };
