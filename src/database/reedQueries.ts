@@ -1,0 +1,71 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+import groupBy from 'lodash/groupBy';
+
+import type { ReedRecord, TableName } from '@domain/records';
+import { buildReed, type Reed } from '@domain/reed';
+import { compareLabels } from '@domain/text';
+
+import { fetchInChunks, fetchRecords } from './queries';
+import { fetchSettings } from './settings';
+
+/** The tables that a `Reed` is calculated from. */
+export const REED_TABLES: TableName[] = [
+  'reeds',
+  'sessions',
+  'routines',
+  'settings',
+];
+
+export const IS_IN_ROTATION = Q.where('retired_on', null);
+export const IS_RETIRED = Q.where('retired_on', Q.notEq(null));
+
+/** Returns stored reeds in natural label order, without reading sessions. */
+export const fetchReedRecords = async (
+  database: Database,
+  ...clauses: Q.Clause[]
+): Promise<ReedRecord[]> => {
+  const records = await fetchRecords(database, 'reeds', ...clauses);
+  return records.sort((first, second) =>
+    compareLabels(first.label, second.label),
+  );
+};
+
+/** Reads every session of `records`, so pass only the reeds that are shown. */
+export const hydrateReeds = async (
+  database: Database,
+  records: ReedRecord[],
+): Promise<Reed[]> => {
+  const [sessions, routines, rules] = await Promise.all([
+    fetchInChunks(
+      records.map(record => record.id),
+      ids =>
+        fetchRecords(database, 'sessions', Q.where('reed_id', Q.oneOf(ids))),
+    ),
+    fetchRecords(database, 'routines'),
+    fetchSettings(database),
+  ]);
+  const sessionsByReedId = groupBy(sessions, 'reedId');
+  return records.map(record =>
+    buildReed(record, {
+      routine: routines.find(routine => routine.id === record.routineId),
+      sessions: sessionsByReedId[record.id] ?? [],
+      rules,
+    }),
+  );
+};
+
+/** Returns the breaking-in and active reeds in natural label order. */
+export const fetchReedsInRotation = async (
+  database: Database,
+): Promise<Reed[]> =>
+  hydrateReeds(database, await fetchReedRecords(database, IS_IN_ROTATION));
+
+/** Resolves to null when the reed is missing or deleted. */
+export const findReed = async (
+  database: Database,
+  reedId: string,
+): Promise<Reed | null> => {
+  const records = await fetchRecords(database, 'reeds', Q.where('id', reedId));
+  const [reed] = await hydrateReeds(database, records);
+  return reed ?? null;
+};
