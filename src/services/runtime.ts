@@ -1,0 +1,42 @@
+import type { Database } from '@nozbe/watermelondb';
+
+import { openDatabase } from '@database/openDatabase';
+import { connectionChanged } from '@store/connectionSlice';
+import { createAppStore, type AppStore } from '@store/store';
+
+import { mirrorRunningSession, mirrorSettings } from './databaseMirror';
+import { persistPreferences } from './preferenceStorage';
+import type { Services, Unsubscribe } from './types';
+
+/** What every long-running service is built from. */
+export type CoreRuntime = {
+  services: Services;
+  database: Database;
+  store: AppStore;
+};
+
+export type Runtime = CoreRuntime & {
+  /** Stops all background work. */
+  dispose: () => void;
+};
+
+/** Opens the journal and starts the work that outlives any screen. */
+export const createRuntime = async (services: Services): Promise<Runtime> => {
+  const database = await openDatabase(services.createDatabaseAdapter);
+  const store = createAppStore();
+  const core: CoreRuntime = { services, database, store };
+
+  const subscriptions: Unsubscribe[] = [
+    await persistPreferences(core),
+    await mirrorSettings(core),
+    await mirrorRunningSession(core),
+    services.connectivity.subscribe(state =>
+      store.dispatch(connectionChanged(state)),
+    ),
+  ];
+
+  return {
+    ...core,
+    dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
+  };
+};
