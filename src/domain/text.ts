@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatInteger } from '@utils/formatNumber';
+
 // With the `u` flag, this range matches only unpaired surrogates.
 const UNPAIRED_SURROGATES = /[\ud800-\udfff]/gu;
 
@@ -26,9 +28,26 @@ export const createTextSchema = (maxLength: number): z.ZodString =>
     .trim()
     .refine(
       text => countCodePoints(text) <= maxLength,
-      `Use ${maxLength.toLocaleString('en')} characters or fewer.`,
+      `Use ${formatInteger(maxLength)} characters or fewer.`,
     );
 
-/** Parses `3.5` or `3,5`. Returns NaN for any other text, blank included. */
+/**
+ * Parses `3.5` or `3,5`, with up to two decimals: a third could be a thousands
+ * group. Returns NaN for any other text, blank included.
+ */
 export const parseDecimal = (text: string): number =>
-  /^\s*\d*[.,]?\d+\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  /^\s*\d*[.,]?\d{1,2}\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+
+/** Typed text that is a whole number from `min` to `max`. */
+export const createIntegerSchema = (
+  min: number,
+  max: number,
+): z.ZodType<number, string> => {
+  const message = `Enter a whole number from ${min} to ${formatInteger(max)}.`;
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number(message).min(min, message).max(max, message));
+};
