@@ -1,0 +1,15 @@
+export type OptionValue = string | number | null;
+
+export type Option<T extends OptionValue> = {
+  value: T;
+  label: string;
+  /** A second line, shown in option sheets only. */
+  description?: string;
+};
+
+/** The props that every single-choice control shares. */
+export type ChoiceProps<T extends OptionValue> = {
+  options: readonly Option<T>[];
+  value: T | null;
+  onChange: (value: T) => void;
+};
