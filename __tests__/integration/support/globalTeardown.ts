@@ -1,0 +1,3 @@
+export default async function closeSharedServer() {
+  await globalThis.sharedTestServer.close();
+}

@@ -1,0 +1,12 @@
+const appConfig = require('./jest.config');
+
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/integration/support';
+
+module.exports = {
+  ...appConfig,
+  testMatch: ['<rootDir>/__tests__/integration/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [],
+  globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.ts`,
+  globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.ts`,
+  setupFiles: [...appConfig.setupFiles, `${SUPPORT_DIRECTORY}/webSocket.ts`],
+};
