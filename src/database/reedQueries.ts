@@ -5,7 +5,7 @@ import type { ReedRecord, TableName } from '@domain/records';
 import { buildReed, type Reed } from '@domain/reed';
 import { compareLabels } from '@domain/text';
 
-import { fetchInChunks, fetchRecords } from './queries';
+import { fetchInChunks, fetchRecords, findRecord } from './queries';
 import { fetchSettings } from './settings';
 
 /** The tables that a `Reed` is calculated from. */
@@ -69,3 +69,31 @@ export const findReed = async (
   const [reed] = await hydrateReeds(database, records);
   return reed ?? null;
 };
+
+/** Returns the reed of the latest session, which may since have retired. */
+export const findLastPlayedReed = async (
+  database: Database,
+): Promise<ReedRecord | null> => {
+  const [session] = await fetchRecords(
+    database,
+    'sessions',
+    Q.sortBy('started_at', Q.desc),
+    Q.take(1),
+  );
+  return session ? findRecord(database, 'reeds', session.reedId) : null;
+};
+
+/** Returns the ids of the reeds that have a session on `mouthpieceId`. */
+export const fetchMouthpieceReedIds = (
+  database: Database,
+  mouthpieceId: string,
+): Promise<string[]> =>
+  database
+    .get('reeds')
+    .query(
+      Q.on('sessions', [
+        Q.where('mouthpiece_id', mouthpieceId),
+        Q.where('is_deleted', false),
+      ]),
+    )
+    .fetchIds();

@@ -1,4 +1,5 @@
 import type { LocalDate, ReedRecord, RetireReason } from './records';
+import type { EditableReedFields } from './reedForm';
 
 export const retireReed = (
   record: ReedRecord,
@@ -17,3 +18,14 @@ export const unretireReed = (record: ReedRecord): ReedRecord => ({
   retiredOn: null,
   retireReason: null,
 });
+
+/** Choosing another routine restarts a break-in that was skipped. */
+export const applyReedChanges = (
+  record: ReedRecord,
+  changes: Partial<EditableReedFields>,
+): ReedRecord => {
+  const changedRecord = { ...record, ...changes };
+  return changedRecord.routineId === record.routineId
+    ? changedRecord
+    : { ...changedRecord, isBreakInSkipped: false };
+};

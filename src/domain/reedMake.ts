@@ -33,3 +33,7 @@ export const getLifespanKey = (reed: ReedRecord): string =>
 /** Equal for reeds of the same instrument, brand, cut and strength. */
 export const getMakeKey = (reed: ReedRecord): string =>
   getLifespanKey(reed) + normalizeStrength(reed.strength);
+
+/** `Vandoren V12`; empty when the reed has neither. */
+export const formatBrandAndCut = ({ brand, cut }: ReedRecord): string =>
+  `${brand} ${cut}`.trim();

@@ -10,12 +10,13 @@ import { compareLabels } from './text';
 export type ReedInstrument = Pick<ReedRecord, 'instrument' | 'instrumentId'>;
 
 /** Reeds assigned to one instrument rotate apart from the rest of its type. */
-export const hasSameInstrument = (
+export const getInstrumentKey = (reed: ReedInstrument): string =>
+  `${reed.instrument}:${reed.instrumentId}`;
+
+const hasSameInstrument = (
   first: ReedInstrument,
   second: ReedInstrument,
-): boolean =>
-  first.instrument === second.instrument &&
-  first.instrumentId === second.instrumentId;
+): boolean => getInstrumentKey(first) === getInstrumentKey(second);
 
 /** Returns null for a reed without sessions. */
 export const countDaysSinceLastSession = (
