@@ -17,8 +17,8 @@ const readApiUrl = projectDirectory =>
     .findLast(Boolean);
 
 /** babel.config.js calls this, so that it stops Gradle and Xcode builds alike. */
-const assertReleaseApiUrl = projectDirectory => {
-  const apiUrl = process.env.API_URL || readApiUrl(projectDirectory) || '';
+const assertReleaseApiUrl = (projectDirectory, environment = process.env) => {
+  const apiUrl = environment.API_URL || readApiUrl(projectDirectory) || '';
   if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
     throw new Error(
       `A release build requires an HTTPS address as API_URL in .env, received "${apiUrl}"`,
