@@ -1,0 +1,56 @@
+/** What exists only on this device. */
+export type PendingBackup = {
+  changeCount: number;
+  /** Recordings whose audio is not on the server. */
+  recordingCount: number;
+  hasRunningSession: boolean;
+};
+
+export type BackupStatus =
+  | 'signedOut'
+  | 'signInRequired'
+  | 'offline'
+  | 'restoring'
+  | 'syncing'
+  | 'failed'
+  | 'rejected'
+  | 'pending'
+  | 'backedUp';
+
+export type BackupConditions = {
+  hasOwner: boolean;
+  isSignedIn: boolean;
+  isConnected: boolean;
+  isRestored: boolean;
+  syncStatus: 'idle' | 'running' | 'failed';
+  rejectedCount: number;
+  pending: PendingBackup;
+};
+
+export const hasPendingUploads = (pending: PendingBackup): boolean =>
+  pending.changeCount > 0 || pending.recordingCount > 0;
+
+export const isFullyBackedUp = (pending: PendingBackup): boolean =>
+  !hasPendingUploads(pending) && !pending.hasRunningSession;
+
+export const getBackupStatus = (conditions: BackupConditions): BackupStatus => {
+  if (!conditions.isSignedIn) {
+    return conditions.hasOwner ? 'signInRequired' : 'signedOut';
+  }
+  if (!conditions.isConnected) {
+    return 'offline';
+  }
+  if (conditions.syncStatus === 'failed') {
+    return 'failed';
+  }
+  if (!conditions.isRestored) {
+    return 'restoring';
+  }
+  if (conditions.syncStatus === 'running') {
+    return 'syncing';
+  }
+  if (conditions.rejectedCount > 0) {
+    return 'rejected';
+  }
+  return hasPendingUploads(conditions.pending) ? 'pending' : 'backedUp';
+};

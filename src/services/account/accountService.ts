@@ -1,0 +1,139 @@
+import type { AccountApi } from '@api/accountApi';
+import type { AuthApi } from '@api/authApi';
+import type { AuthSession } from '@api/generated/types.gen';
+import { destroyAllRecords } from '@database/allRecords';
+import type { JournalOwner } from '@database/syncMetadata';
+import { fetchPendingBackup } from '@database/unsyncedRecords';
+import { isFullyBackedUp, type PendingBackup } from '@domain/backup';
+import { logError } from '@utils/logError';
+
+import type { CoreRuntime } from '../runtime';
+import type { SyncService } from '../sync/syncService';
+
+import type { AuthSessionManager } from './authSessionManager';
+import type { JournalOwnership } from './journalOwnership';
+
+/** A verified sign-in that waits, because the journal is another account's. */
+export type OwnerConflict = {
+  status: 'ownerConflict';
+  owner: JournalOwner;
+  pending: PendingBackup;
+  replaceJournal: () => Promise<void>;
+  cancelSignIn: () => void;
+};
+
+export type SignInResult = { status: 'signedIn' } | OwnerConflict;
+
+export type SignOutResult =
+  { status: 'signedOut' } | { status: 'notBackedUp'; pending: PendingBackup };
+
+export type AccountService = Pick<JournalOwnership, 'addEraseHandler'> & {
+  requestLoginCode: (email: string) => Promise<void>;
+  signIn: (email: string, code: string) => Promise<SignInResult>;
+  /** Syncs, then erases the journal from this device if all of it is backed up. */
+  signOut: () => Promise<SignOutResult>;
+  /** Erases the journal from this device, backed up or not. */
+  forceSignOut: () => Promise<void>;
+  /** Erases the journal from this device once the server confirms. */
+  deleteAccount: () => Promise<void>;
+  refreshProfile: () => Promise<void>;
+  updateDisplayName: (displayName: string) => Promise<void>;
+};
+
+type Dependencies = {
+  api: AccountApi;
+  authApi: AuthApi;
+  auth: AuthSessionManager;
+  ownership: JournalOwnership;
+  sync: SyncService;
+};
+
+export const createAccountService = (
+  { database, store }: CoreRuntime,
+  { api, authApi, auth, ownership, sync }: Dependencies,
+): AccountService => {
+  const destroyRecords = (): Promise<void> =>
+    database.write(() => destroyAllRecords(database));
+
+  /** One write, so that no edit falls between the check and the removal. */
+  const destroyRecordsIfBackedUp = (): Promise<PendingBackup> =>
+    database.write(async () => {
+      const pending = await fetchPendingBackup(database);
+      if (isFullyBackedUp(pending)) {
+        await destroyAllRecords(database);
+      }
+      return pending;
+    });
+
+  /** Not awaited, so that signing out needs no connection. */
+  const revokeTokens = (token: string | undefined): void => {
+    if (token) {
+      authApi
+        .endAuthSession(token)
+        .catch(error => logError('Revoking the tokens failed', error));
+    }
+  };
+
+  const createOwnerConflict = async (
+    owner: JournalOwner,
+    authSession: AuthSession,
+  ): Promise<OwnerConflict> => ({
+    status: 'ownerConflict',
+    owner,
+    pending: await fetchPendingBackup(database),
+    replaceJournal: () =>
+      sync.runExclusively(async () => {
+        await destroyRecords();
+        await ownership.replaceOwner(authSession);
+      }),
+    cancelSignIn: () => revokeTokens(authSession.token),
+  });
+
+  return {
+    addEraseHandler: ownership.addEraseHandler,
+    requestLoginCode: email => authApi.requestLoginCode({ email }),
+
+    signIn: async (email, code) => {
+      const authSession = await authApi.verifyLoginCode({ email, code });
+      return sync.runExclusively<SignInResult>(async () => {
+        const { owner } = store.getState().account;
+        if (owner && owner.id !== authSession.profile.id) {
+          return createOwnerConflict(owner, authSession);
+        }
+        await ownership.setOwner(authSession);
+        return { status: 'signedIn' };
+      });
+    },
+
+    signOut: async () => {
+      await sync.syncNow();
+      return sync.runExclusively<SignOutResult>(async () => {
+        const pending = await destroyRecordsIfBackedUp();
+        if (!isFullyBackedUp(pending)) {
+          return { status: 'notBackedUp', pending };
+        }
+        revokeTokens(auth.getAccessToken());
+        await ownership.removeOwner();
+        return { status: 'signedOut' };
+      });
+    },
+
+    forceSignOut: () =>
+      sync.runExclusively(async () => {
+        await destroyRecords();
+        revokeTokens(auth.getAccessToken());
+        await ownership.removeOwner();
+      }),
+
+    deleteAccount: () =>
+      sync.runExclusively(async () => {
+        await api.deleteAccount();
+        await destroyRecords();
+        await ownership.removeOwner();
+      }),
+
+    refreshProfile: async () => auth.saveProfile(await api.getProfile()),
+    updateDisplayName: async displayName =>
+      auth.saveProfile(await api.updateProfile({ displayName })),
+  };
+};
