@@ -30,7 +30,7 @@ export type SignOutResult =
 export type AccountService = Pick<JournalOwnership, 'addEraseHandler'> & {
   requestLoginCode: (email: string) => Promise<void>;
   signIn: (email: string, code: string) => Promise<SignInResult>;
-  /** Syncs, then erases the journal from this device if all of it is backed up. */
+  /** Erases the journal from this device, but only if all of it is backed up. */
   signOut: () => Promise<SignOutResult>;
   /** Erases the journal from this device, backed up or not. */
   forceSignOut: () => Promise<void>;
@@ -105,9 +105,8 @@ export const createAccountService = (
       });
     },
 
-    signOut: async () => {
-      await sync.syncNow();
-      return sync.runExclusively<SignOutResult>(async () => {
+    signOut: () =>
+      sync.runExclusively<SignOutResult>(async () => {
         const pending = await destroyRecordsIfBackedUp();
         if (!isFullyBackedUp(pending)) {
           return { status: 'notBackedUp', pending };
@@ -115,8 +114,7 @@ export const createAccountService = (
         revokeTokens(auth.getAccessToken());
         await ownership.removeOwner();
         return { status: 'signedOut' };
-      });
-    },
+      }),
 
     forceSignOut: () =>
       sync.runExclusively(async () => {

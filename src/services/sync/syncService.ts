@@ -1,5 +1,3 @@
-import { Subject, type Observable } from 'rxjs';
-
 import { hasErrorCode } from '@api/errors';
 import type { PullPage } from '@api/generated/types.gen';
 import type { SyncApi } from '@api/syncApi';
@@ -17,8 +15,11 @@ import type { RootState } from '@store/store';
 import { logError } from '@utils/logError';
 
 import type { CoreRuntime } from '../runtime';
+import type { Unsubscribe } from '../types';
 
 import { syncJournal } from './syncJournal';
+
+type SyncNowHandler = () => Promise<void>;
 
 export type SyncService = {
   /**
@@ -26,10 +27,10 @@ export type SyncService = {
    * rejects: the backup slice holds the outcome.
    */
   requestSync: () => Promise<void>;
-  /** `requestSync` on behalf of the player. */
+  /** The player's request: `requestSync`, then each handler. Never rejects. */
   syncNow: () => Promise<void>;
-  /** Emits on each `syncNow`. */
-  manualSyncs: Observable<void>;
+  /** `handler` backs up what a feature stores outside the records. */
+  addSyncNowHandler: (handler: SyncNowHandler) => Unsubscribe;
   /** Aborts the sync in progress, and runs `task` while no sync can run. */
   runExclusively: <T>(task: () => Promise<T>) => Promise<T>;
   /** Aborts the sync in progress, and starts no other. */
@@ -46,7 +47,7 @@ export const createSyncService = (
   { database, store }: CoreRuntime,
   api: SyncApi,
 ): SyncService => {
-  const manualSyncs = new Subject<void>();
+  const syncNowHandlers = new Set<SyncNowHandler>();
   let lastTask: Promise<unknown> = Promise.resolve();
   let queuedSync: Promise<void> | null = null;
   let abortController = new AbortController();
@@ -115,11 +116,16 @@ export const createSyncService = (
 
   return {
     requestSync,
-    syncNow: () => {
-      manualSyncs.next();
-      return requestSync();
+    syncNow: async () => {
+      await requestSync();
+      for (const handler of syncNowHandlers) {
+        await handler().catch(error => logError('Sync handler failed', error));
+      }
     },
-    manualSyncs,
+    addSyncNowHandler: handler => {
+      syncNowHandlers.add(handler);
+      return () => syncNowHandlers.delete(handler);
+    },
     runExclusively: async task => {
       suspendSync();
       try {
