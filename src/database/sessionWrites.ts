@@ -1,0 +1,88 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+
+import { toSessionStep } from '@domain/breakIn';
+import { toLocalDate } from '@domain/calendar';
+import type { Recording, Session } from '@domain/records';
+import { toDurationFields } from '@domain/session';
+import type { SessionInput } from '@domain/sessionForm';
+import { resolveSessionStep } from '@domain/sessionStep';
+
+import { fetchDefaultSetup } from './defaultSetup';
+import { fetchRecords, findRecord } from './queries';
+import { findReedWithRoutine } from './sessionContext';
+import { buildRecord, markDeleted, saveRecords } from './writes';
+
+const getSession = async (
+  database: Database,
+  sessionId: string,
+): Promise<Session> => {
+  const session = await findRecord(database, 'sessions', sessionId);
+  if (!session) {
+    throw new Error(`Session ${sessionId} does not exist`);
+  }
+  return session;
+};
+
+const fetchSessionRecordings = (
+  database: Database,
+  sessionId: string,
+): Promise<Recording[]> =>
+  fetchRecords(database, 'recordings', Q.where('session_id', sessionId));
+
+/** Adds a finished session, or replaces `sessionId` and moves its recordings. */
+export const saveSession = (
+  database: Database,
+  input: SessionInput,
+  sessionId?: string,
+): Promise<void> =>
+  database.write(async () => {
+    const { reedId, startedAt, instrumentId, mouthpieceId } = input;
+    const reedContext = await findReedWithRoutine(database, reedId);
+    if (!reedContext) {
+      throw new Error(`Cannot save a session: reed ${reedId} does not exist`);
+    }
+    const storedSession = sessionId
+      ? await getSession(database, sessionId)
+      : null;
+    const { newInstruments, ...setup } = instrumentId
+      ? { instrumentId, mouthpieceId, newInstruments: [] }
+      : await fetchDefaultSetup(database, reedContext.reed);
+    const step = input.isBreakIn
+      ? resolveSessionStep({ ...reedContext, startedAt, storedSession })
+      : toSessionStep(null);
+
+    const session: Session = {
+      ...(storedSession ?? buildRecord({})),
+      ...input,
+      ...setup,
+      ...step,
+      ...toDurationFields(startedAt, input.durationSec),
+      // An unchanged start keeps the day of the time zone it was played in.
+      localDate:
+        storedSession?.startedAt === startedAt
+          ? storedSession.localDate
+          : toLocalDate(startedAt),
+    };
+    const recordings = await fetchSessionRecordings(database, session.id);
+    await saveRecords(database, {
+      instruments: newInstruments,
+      sessions: [session],
+      recordings: recordings
+        .filter(recording => recording.reedId !== reedId)
+        .map(recording => ({ ...recording, reedId })),
+    });
+  });
+
+/** Deletes the session and its recordings. */
+export const deleteSession = (
+  database: Database,
+  sessionId: string,
+): Promise<void> =>
+  database.write(async () => {
+    const session = await getSession(database, sessionId);
+    const recordings = await fetchSessionRecordings(database, sessionId);
+    await saveRecords(database, {
+      sessions: [markDeleted(session)],
+      recordings: recordings.map(markDeleted),
+    });
+  });

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { MAX_NOTES_LENGTH, MAX_RATING, MIN_RATING } from './limits';
+import type { Timestamp } from './records';
+import { getDurationError } from './session';
+import { createTextSchema } from './text';
+
+/** A duration as it is typed. A blank field means zero. */
+export type DurationText = { minutes: string; seconds: string };
+
+export const toDurationText = (durationSec: number): DurationText => ({
+  minutes: String(Math.floor(durationSec / 60)),
+  seconds: String(durationSec % 60),
+});
+
+const isWholeNumberOrBlank = (text: string): boolean => /^\d*$/.test(text);
+
+const durationSchema = z
+  .object({ minutes: z.string().trim(), seconds: z.string().trim() })
+  .refine(
+    ({ minutes, seconds }) => minutes !== '' || seconds !== '',
+    'Enter how long you played.',
+  )
+  .refine(
+    ({ minutes, seconds }) => [minutes, seconds].every(isWholeNumberOrBlank),
+    'Use whole numbers, such as 25.',
+  )
+  .transform(({ minutes, seconds }) => Number(minutes) * 60 + Number(seconds));
+
+const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING).nullable();
+
+export const sessionNotesSchema = createTextSchema(MAX_NOTES_LENGTH);
+
+export const wrapUpSchema = z.object({
+  rating: ratingSchema.refine(
+    rating => rating !== null,
+    'Choose a rating to save this session.',
+  ),
+  notes: sessionNotesSchema,
+  shouldRetire: z.boolean(),
+});
+
+const timingSchema = z.object({
+  startedAt: z.number(),
+  durationSec: durationSchema,
+});
+
+const sessionSchema = timingSchema.extend({
+  reedId: z.string().min(1, 'Choose a reed.'),
+  /** Null when the player has no instrument of the reed's type. */
+  instrumentId: z.string().nullable(),
+  mouthpieceId: z.string().nullable(),
+  isBreakIn: z.boolean(),
+  rating: ratingSchema,
+  notes: sessionNotesSchema,
+});
+
+export type WrapUpValues = z.input<typeof wrapUpSchema>;
+export type SessionFormValues = z.input<typeof sessionSchema>;
+export type SessionInput = z.output<typeof sessionSchema>;
+
+const createTimingCheck =
+  (getNow: () => Timestamp) =>
+  (
+    { startedAt, durationSec }: z.output<typeof timingSchema>,
+    context: z.RefinementCtx,
+  ): void => {
+    const message = getDurationError(startedAt, durationSec, getNow());
+    if (message) {
+      context.addIssue({ code: 'custom', path: ['durationSec'], message });
+    }
+  };
+
+export const createTimingSchema = (
+  getNow: () => Timestamp,
+): typeof timingSchema => timingSchema.superRefine(createTimingCheck(getNow));
+
+export const createSessionSchema = (
+  getNow: () => Timestamp,
+): typeof sessionSchema => sessionSchema.superRefine(createTimingCheck(getNow));
