@@ -2,9 +2,10 @@ import { Q, type Database } from '@nozbe/watermelondb';
 
 import { toSessionStep } from '@domain/breakIn';
 import { toLocalDate } from '@domain/calendar';
-import type { Recording, Session } from '@domain/records';
+import type { LocalDate, Recording, Session } from '@domain/records';
+import { retireReed } from '@domain/reedLifecycle';
 import { toDurationFields } from '@domain/session';
-import type { SessionInput } from '@domain/sessionForm';
+import type { SessionInput, WrapUpValues } from '@domain/sessionForm';
 import { resolveSessionStep } from '@domain/sessionStep';
 
 import { fetchDefaultSetup } from './defaultSetup';
@@ -70,6 +71,22 @@ export const saveSession = (
       recordings: recordings
         .filter(recording => recording.reedId !== reedId)
         .map(recording => ({ ...recording, reedId })),
+    });
+  });
+
+/** Stores the rating and notes, and retires the reed on `today` if asked. */
+export const saveWrapUp = (
+  database: Database,
+  sessionId: string,
+  { rating, notes, shouldRetire }: WrapUpValues,
+  today: LocalDate,
+): Promise<void> =>
+  database.write(async () => {
+    const session = await getSession(database, sessionId);
+    const reed = await findRecord(database, 'reeds', session.reedId);
+    await saveRecords(database, {
+      sessions: [{ ...session, rating, notes }],
+      reeds: reed && shouldRetire ? [retireReed(reed, today)] : [],
     });
   });
 

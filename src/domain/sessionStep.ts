@@ -1,12 +1,22 @@
 import pick from 'lodash/pick';
 
+import { formatCount } from '@utils/formatNumber';
+
 import {
   calculateBreakInProgress,
   getRequiredDurationSec,
   selectCountedSessions,
   toSessionStep,
+  type BreakInProgress,
 } from './breakIn';
-import type { Routine, Session, SessionStep, Timestamp } from './records';
+import { countDaysBetween } from './calendar';
+import type {
+  LocalDate,
+  Routine,
+  Session,
+  SessionStep,
+  Timestamp,
+} from './records';
 import type { Reed } from './reed';
 
 export type StepOutcome =
@@ -14,7 +24,10 @@ export type StepOutcome =
   | { type: 'dayAlreadyCounted' }
   | { type: 'tooShort'; requiredDurationSec: number };
 
-/** True when an earlier session completed a step on the day of `session`. */
+const hasLeftRoutine = (reed: Reed): boolean =>
+  reed.isBreakInSkipped || reed.status === 'retired';
+
+/** True when another session completed a step on the day of `session`. */
 export const isDayAlreadyCounted = (session: Session, reed: Reed): boolean =>
   reed.routineId !== null &&
   selectCountedSessions(reed.routineId, reed.sessions).some(
@@ -22,7 +35,10 @@ export const isDayAlreadyCounted = (session: Session, reed: Reed): boolean =>
   );
 
 /** Returns the target of a running `session`, or null if it cannot count. */
-export const getStepTargetSec = (session: Session, reed: Reed): number | null =>
+export const getStepTargetSec = (
+  session: Session,
+  reed: Reed,
+): number | null =>
   session.routineId === reed.breakIn?.routine.id &&
   !isDayAlreadyCounted(session, reed)
     ? session.targetDurationSec
@@ -34,7 +50,8 @@ export const getStepOutcome = (
   reed: Reed,
 ): StepOutcome | null => {
   const { routineId, targetDurationSec } = session;
-  if (!routineId || !targetDurationSec || routineId !== reed.routineId) {
+  const isOnRoutine = routineId === reed.routineId && !hasLeftRoutine(reed);
+  if (!routineId || !targetDurationSec || !isOnRoutine) {
     return null;
   }
   const countedIndex = selectCountedSessions(
@@ -83,8 +100,7 @@ export const resolveSessionStep = ({
     ]);
   }
 
-  const hasLeftRoutine = reed.isBreakInSkipped || reed.status === 'retired';
-  if (!routine || (hasLeftRoutine && !hasStoredStep)) {
+  if (!routine || (hasLeftRoutine(reed) && !hasStoredStep)) {
     return toSessionStep(null);
   }
   const earlierSessions = reed.sessions.filter(
@@ -92,4 +108,14 @@ export const resolveSessionStep = ({
       session.startedAt < startedAt && session.id !== storedSession?.id,
   );
   return toSessionStep(calculateBreakInProgress(routine, earlierSessions));
+};
+
+/** `Next: 15 minutes, tomorrow` */
+export const describeNextStep = (
+  { step, dueOn }: BreakInProgress,
+  today: LocalDate,
+): string => {
+  const dayCount = Math.max(0, countDaysBetween(today, dueOn ?? today));
+  const dueText = ['today', 'tomorrow'].at(dayCount) ?? `in ${dayCount} days`;
+  return `Next: ${formatCount(step.minutes, 'minute')}, ${dueText}`;
 };
