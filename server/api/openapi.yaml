@@ -358,6 +358,7 @@ paths:
       parameters:
         - name: query
           in: query
+          allowEmptyValue: true
           description: |
             English full-text search. A thread matches if one post that the caller can see has all
             the words in its title and body. A blank value lists every thread.
@@ -744,6 +745,8 @@ components:
         RFC 3339, in the years 0001 to 9999 in UTC. The server accepts any offset, drops digits below
         a millisecond, and returns UTC with three decimals.
       example: '2027-03-14T09:30:00.000Z'
+      x-go-type: jsontime.Timestamp
+      x-go-type-import: { path: reedwell/server/internal/jsontime }
     CalendarDate:
       type: string
       format: date
