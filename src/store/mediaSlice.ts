@@ -1,4 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 
 import { hasUploadFailed, type UploadFailures } from '@domain/audio/upload';
 
@@ -6,8 +12,10 @@ import { hasUploadFailed, type UploadFailures } from '@domain/audio/upload';
 type MediaState = {
   /** The recordings whose file is on this device. */
   localIds: string[];
-  /** The local files that the server lacks. */
-  waitingIds: string[];
+  /** The recordings without a `remotePath`. */
+  pendingIds: string[];
+  /** Uploaded, while no pull has brought their `remotePath` yet. */
+  uploadedIds: string[];
   uploadingId: string | null;
   uploadFailures: UploadFailures;
   /** From 0 to 1, for each running download. */
@@ -18,12 +26,21 @@ type MediaState = {
 
 const initialState: MediaState = {
   localIds: [],
-  waitingIds: [],
+  pendingIds: [],
+  uploadedIds: [],
   uploadingId: null,
   uploadFailures: {},
   downloadProgress: {},
   activePlayerId: null,
 };
+
+const getWaitingIds = createSelector(
+  (state: MediaState) => state.pendingIds,
+  (state: MediaState) => state.localIds,
+  (state: MediaState) => state.uploadedIds,
+  (pendingIds, localIds, uploadedIds) =>
+    difference(intersection(pendingIds, localIds), uploadedIds),
+);
 
 export const mediaSlice = createSlice({
   name: 'media',
@@ -33,25 +50,46 @@ export const mediaSlice = createSlice({
       ...state,
       ...action.payload,
     }),
+    pendingIdsLoaded: (state, { payload }: PayloadAction<string[]>) => {
+      state.pendingIds = payload;
+      state.uploadedIds = intersection(state.uploadedIds, payload);
+    },
+    uploadCompleted: (state, { payload }: PayloadAction<string>) => {
+      if (state.pendingIds.includes(payload)) {
+        state.uploadedIds.push(payload);
+      }
+    },
     downloadProgressed: (
       state,
       { payload }: PayloadAction<{ recordingId: string; progress: number }>,
     ) => {
       state.downloadProgress[payload.recordingId] = payload.progress;
     },
-    downloadEnded: (state, { payload: recordingId }: PayloadAction<string>) => {
-      delete state.downloadProgress[recordingId];
+    downloadEnded: (state, { payload }: PayloadAction<string>) => {
+      delete state.downloadProgress[payload];
     },
   },
   selectors: {
-    /** Includes the failed uploads. */
-    selectWaitingRecordingCount: state => state.waitingIds.length,
-    selectFailedUploadCount: ({ waitingIds, uploadFailures }) =>
-      waitingIds.filter(id => hasUploadFailed(uploadFailures[id])).length,
+    /** The local files that the server lacks, failed uploads included. */
+    selectWaitingIds: getWaitingIds,
+    selectWaitingRecordingCount: state => getWaitingIds(state).length,
+    selectFailedUploadCount: state =>
+      getWaitingIds(state).filter(id =>
+        hasUploadFailed(state.uploadFailures[id]),
+      ).length,
   },
 });
 
-export const { mediaChanged, downloadProgressed, downloadEnded } =
-  mediaSlice.actions;
-export const { selectWaitingRecordingCount, selectFailedUploadCount } =
-  mediaSlice.selectors;
+export const {
+  mediaChanged,
+  pendingIdsLoaded,
+  uploadCompleted,
+  downloadProgressed,
+  downloadEnded,
+} = mediaSlice.actions;
+
+export const {
+  selectWaitingIds,
+  selectWaitingRecordingCount,
+  selectFailedUploadCount,
+} = mediaSlice.selectors;

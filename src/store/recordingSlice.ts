@@ -18,11 +18,13 @@ export type RecordingNotice =
   | 'unrecoverable';
 
 type RecordingState = {
+  /** The session that `status` and `notice` are about. */
+  sessionId: string | null;
   status: RecordingStatus;
   notice: RecordingNotice | null;
 };
 
-const initialState: RecordingState = { status: 'idle', notice: null };
+const initialState: RecordingState = { sessionId: null, status: 'idle', notice: null };
 
 export const recordingSlice = createSlice({
   name: 'recording',

@@ -65,13 +65,13 @@ export type UploadState =
   | 'onOtherDevice';
 
 export const getUploadState = (upload: {
-  remotePath: string | null;
+  isUploaded: boolean;
   isLocal: boolean;
   isUploading: boolean;
   failure: UploadFailure | undefined;
   blocker: UploadBlocker | null;
 }): UploadState => {
-  if (upload.remotePath !== null) {
+  if (upload.isUploaded) {
     return 'uploaded';
   }
   if (!upload.isLocal) {

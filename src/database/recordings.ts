@@ -1,0 +1,107 @@
+import { Q, type Database } from '@nozbe/watermelondb';
+import maxBy from 'lodash/maxBy';
+
+import type { UploadFailures } from '@domain/audio/upload';
+import type { RecordFields, Recording, TableName } from '@domain/records';
+
+import { fetchInChunks, fetchRecords, findRecord } from './queries';
+import { buildRecord, saveRecords, updateRecord } from './writes';
+
+const UPLOAD_FAILURES_KEY = 'uploadFailures';
+
+/** Deleting a reed hides its recordings. */
+export const RECORDING_TABLES: TableName[] = ['recordings', 'reeds'];
+
+export type RecordingFilter = {
+  reedId?: string;
+  sessionId?: string;
+  limit?: number;
+};
+
+/** Returns the latest first. */
+export const fetchRecordings = (
+  database: Database,
+  { reedId, sessionId, limit }: RecordingFilter,
+): Promise<Recording[]> =>
+  fetchRecords(
+    database,
+    'recordings',
+    ...(reedId ? [Q.where('reed_id', reedId)] : []),
+    ...(sessionId ? [Q.where('session_id', sessionId)] : []),
+    Q.sortBy('recorded_at', Q.desc),
+    ...(limit ? [Q.take(limit)] : []),
+  );
+
+export const findLatestRecording = async (
+  database: Database,
+  sessionIds: string[],
+): Promise<Recording | null> => {
+  const recordings = await fetchInChunks(sessionIds, ids =>
+    fetchRecords(database, 'recordings', Q.where('session_id', Q.oneOf(ids))),
+  );
+  return maxBy(recordings, 'recordedAt') ?? null;
+};
+
+/** Selects like `fetchRecords`, without parsing any waveform. */
+const fetchVisibleIds = (
+  database: Database,
+  ...clauses: Q.Clause[]
+): Promise<string[]> =>
+  database
+    .get('recordings')
+    .query(
+      ...clauses,
+      Q.where('is_deleted', false),
+      Q.on('reeds', 'is_deleted', false),
+    )
+    .fetchIds();
+
+export const fetchRecordingIds = (database: Database): Promise<string[]> =>
+  fetchVisibleIds(database);
+
+export const fetchPendingIds = (database: Database): Promise<string[]> =>
+  fetchVisibleIds(database, Q.where('remote_path', null));
+
+/** The server accepts audio only for a record that it already has. */
+export const fetchUploadableIds = (database: Database): Promise<string[]> =>
+  fetchVisibleIds(
+    database,
+    Q.where('remote_path', null),
+    Q.where('_status', 'synced'),
+    Q.sortBy('recorded_at'),
+  );
+
+export type NewRecording = { id: string } & Omit<
+  RecordFields<Recording>,
+  'reedId' | 'remotePath'
+>;
+
+/** Does nothing when the record exists, or its session has been deleted. */
+export const createRecording = (
+  database: Database,
+  recording: NewRecording,
+): Promise<void> =>
+  database.write(async () => {
+    const session = await findRecord(database, 'sessions', recording.sessionId);
+    if (!session || (await findRecord(database, 'recordings', recording.id))) {
+      return;
+    }
+    const record = buildRecord({ reedId: session.reedId, remotePath: null });
+    await saveRecords(database, { recordings: [{ ...record, ...recording }] });
+  });
+
+export const deleteRecording = (
+  database: Database,
+  recordingId: string,
+): Promise<void> =>
+  updateRecord(database, 'recordings', recordingId, { deleted: true });
+
+export const loadUploadFailures = async (
+  database: Database,
+): Promise<UploadFailures> =>
+  (await database.localStorage.get<UploadFailures>(UPLOAD_FAILURES_KEY)) ?? {};
+
+export const storeUploadFailures = (
+  database: Database,
+  failures: UploadFailures,
+): Promise<void> => database.localStorage.set(UPLOAD_FAILURES_KEY, failures);
