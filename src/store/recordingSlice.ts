@@ -24,7 +24,11 @@ type RecordingState = {
   notice: RecordingNotice | null;
 };
 
-const initialState: RecordingState = { sessionId: null, status: 'idle', notice: null };
+const initialState: RecordingState = {
+  sessionId: null,
+  status: 'idle',
+  notice: null,
+};
 
 export const recordingSlice = createSlice({
   name: 'recording',

@@ -20,7 +20,8 @@ export type Playback = {
 
 export type PlaybackAction =
   | { type: 'load'; recordings: Recording[] }
-  | { type: 'play' }
+  /** Plays `recording`, or pauses it if it is sounding. */
+  | { type: 'toggle'; recording: Recording }
   | { type: 'pause' }
   | { type: 'switch'; trackIndex: number }
   | { type: 'seek'; trackIndex: number; positionSec: number }
@@ -76,11 +77,25 @@ const rewindTracks = (tracks: Track[]): Track[] => {
     : tracks.map(track => createTrack(track.recording, 0));
 };
 
-export const findTrack = (
-  { tracks }: Playback,
-  recordingId: string,
-): Track | undefined =>
-  tracks.find(track => track.recording.id === recordingId);
+const findTrackIndex = (tracks: Track[], { id }: Recording): number =>
+  tracks.findIndex(track => track.recording.id === id);
+
+/** Returns the id of the recording that can be heard, or null while paused. */
+export const getSoundingId = (playback: Playback): string | null =>
+  playback.isPlaying
+    ? playback.tracks[playback.audibleIndex].recording.id
+    : null;
+
+const toggleRecording = (
+  playback: Playback,
+  recording: Recording,
+): Playback => {
+  const audibleIndex = findTrackIndex(playback.tracks, recording);
+  const isPlaying = getSoundingId(playback) !== recording.id;
+  return audibleIndex === -1
+    ? { ...createPlayback([recording]), isPlaying }
+    : { ...playback, audibleIndex, isPlaying };
+};
 
 export const reducePlayback = (
   playback: Playback,
@@ -93,14 +108,14 @@ export const reducePlayback = (
         tracks: action.recordings.map(recording =>
           createTrack(
             recording,
-            findTrack(playback, recording.id)?.positionSec ?? 0,
+            tracks[findTrackIndex(tracks, recording)]?.positionSec ?? 0,
           ),
         ),
         audibleIndex: 0,
         isPlaying: false,
       };
-    case 'play':
-      return { ...playback, isPlaying: tracks.length > 0 };
+    case 'toggle':
+      return toggleRecording(playback, action.recording);
     case 'pause':
       return playback.isPlaying ? { ...playback, isPlaying: false } : playback;
     case 'switch':

@@ -32,6 +32,3 @@ export const removeDraft = async (
   const otherDrafts = await loadOtherDrafts(storage, recordingId);
   await storage.setItem(DRAFTS_KEY, JSON.stringify(otherDrafts));
 };
-
-export const clearDrafts = (storage: KeyValueStorage): Promise<void> =>
-  storage.removeItem(DRAFTS_KEY);

@@ -10,6 +10,7 @@ import { recordingChanged, type RecordingNotice } from '@store/recordingSlice';
 import { createTaskQueue } from '@utils/createTaskQueue';
 import { logError } from '@utils/logError';
 
+import { saveDraft } from './drafts';
 import {
   loadDrafts,
   removeDraft,
@@ -17,7 +18,6 @@ import {
   type RecordingDraft,
 } from './draftStorage';
 import { createLevelMeter, type LevelMeter } from './levelMeter';
-import { saveDraft } from './saveDraft';
 import type { CaptureListener } from './types';
 
 /** Counted in recorded audio: Android suspends timers while locked. */

@@ -8,10 +8,7 @@ import { logError } from '@utils/logError';
 import type { TransferMedia } from './transferMedia';
 
 export type LoadFailure =
-  | 'notUploaded'
-  | 'signedOut'
-  | 'offline'
-  | 'downloadFailed';
+  'notUploaded' | 'signedOut' | 'offline' | 'downloadFailed';
 
 export type LoadResult = { uri: string } | { failure: LoadFailure };
 

@@ -52,7 +52,9 @@ export const startUploadQueue = (
   const setFailures = (failures: UploadFailures): Promise<void> => {
     const uploadFailures = pick(failures, getWaitingIds());
     store.dispatch(mediaChanged({ uploadFailures }));
-    return storeUploadFailures(database, uploadFailures);
+    return storeUploadFailures(database, uploadFailures).catch(error =>
+      logError('Storing the upload failures failed', error),
+    );
   };
 
   const countFailure = (recordingId: string, error: unknown): Promise<void> =>

@@ -2,7 +2,7 @@ import { createRecording } from '@database/recordings';
 import { trimWaveform } from '@domain/audio/waveform';
 import type { CoreRuntime } from '@services/runtime';
 
-import { removeDraft, type RecordingDraft } from './draftStorage';
+import { loadDrafts, removeDraft, type RecordingDraft } from './draftStorage';
 
 /**
  * Turns a draft and its segments into a record and a media file. Resolves to
@@ -26,4 +26,13 @@ export const saveDraft = async (
   }
   await removeDraft(services.keyValueStorage, draft.id);
   return file !== null;
+};
+
+export const discardDrafts = async ({
+  services: { audio, keyValueStorage },
+}: CoreRuntime): Promise<void> => {
+  for (const draft of await loadDrafts(keyValueStorage)) {
+    await audio.mediaFiles.deleteFile(draft.id);
+    await removeDraft(keyValueStorage, draft.id);
+  }
 };
