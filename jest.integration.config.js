@@ -9,4 +9,9 @@ module.exports = {
   globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.ts`,
   globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.ts`,
   setupFiles: [...appConfig.setupFiles, `${SUPPORT_DIRECTORY}/webSocket.ts`],
+  moduleNameMapper: {
+    ...appConfig.moduleNameMapper,
+    // React Native's export conditions would select the browser build.
+    '^yaml$': require.resolve('yaml'),
+  },
 };
