@@ -25,7 +25,7 @@ export class SyncedModel extends Model {
   @field('is_deleted') deleted!: boolean;
 }
 
-class ReedChildModel extends SyncedModel {
+export class ReedChildModel extends SyncedModel {
   static associations: Associations = {
     reeds: { type: 'belongs_to', key: 'reed_id' },
   };
@@ -35,6 +35,9 @@ class ReedChildModel extends SyncedModel {
 
 class ReedModel extends SyncedModel implements RecordFields<ReedRecord> {
   static table = 'reeds';
+  static associations: Associations = {
+    sessions: { type: 'has_many', foreignKey: 'reed_id' },
+  };
 
   @field('label') label!: string;
   @field('instrument') instrument!: InstrumentType;

@@ -1,5 +1,4 @@
 import { Q, type Database, type Model } from '@nozbe/watermelondb';
-import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
 import { v4 as createUuid } from 'uuid';
 
@@ -33,7 +32,7 @@ const fetchModelsById = async (
   database: Database,
   table: TableName,
   records: SyncedRecord[],
-): Promise<Partial<Record<string, SyncedModel>>> => {
+): Promise<Map<string, SyncedModel>> => {
   const models = await fetchInChunks(
     records.map(record => record.id),
     ids =>
@@ -42,7 +41,7 @@ const fetchModelsById = async (
         .query(Q.where('id', Q.oneOf(ids)))
         .fetch(),
   );
-  return keyBy(models, 'id');
+  return new Map(models.map(model => [model.id, model]));
 };
 
 const prepareUpdate = (
@@ -55,6 +54,16 @@ const prepareUpdate = (
     // An edit must win over the version it replaces, whatever the clocks say.
     model.modifiedAt = Math.max(now, model.modifiedAt + 1);
   });
+
+/**
+ * Returns a function that restores `models` to their current values.
+ * WatermelonDB leaves its cached models changed when a transaction fails.
+ */
+const snapshotModels = (models: Model[]): (() => void) => {
+  const rows = models.map(model => ({ ...model._raw }));
+  return () =>
+    models.forEach((model, index) => Object.assign(model._raw, rows[index]));
+};
 
 /**
  * Creates or replaces every record of `recordSet` in one transaction.
@@ -72,10 +81,13 @@ export const saveRecords = async (
     ),
   );
 
+  const restoreModels = snapshotModels(
+    storedModels.flatMap(models => [...models.values()]),
+  );
   const now = Date.now();
   const operations = TABLE_NAMES.flatMap((table, tableIndex) =>
     getRecords(table).map(record => {
-      const model = storedModels[tableIndex][record.id];
+      const model = storedModels[tableIndex].get(record.id);
       return model
         ? prepareUpdate(model, record, now)
         : database
@@ -85,7 +97,12 @@ export const saveRecords = async (
             );
     }),
   );
-  await database.batch(operations);
+  try {
+    await database.batch(operations);
+  } catch (error) {
+    restoreModels();
+    throw error;
+  }
 };
 
 /** Resolves to the id of the new record. */
