@@ -1,4 +1,10 @@
+const { assertReleaseApiUrl } = require('./scripts/assertReleaseApiUrl');
 const { compilerOptions } = require('./tsconfig.json');
+
+// `react-native bundle --dev false` sets NODE_ENV.
+if (process.env.NODE_ENV === 'production') {
+  assertReleaseApiUrl(__dirname);
+}
 
 const removeWildcard = pattern => pattern.replace('/*', '');
 

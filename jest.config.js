@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   'immer',
   'internmap',
   'lucide-react-native',
+  'react-error-boundary',
   'react-redux',
   'uuid',
 ];
@@ -19,7 +20,10 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/__tests__/integration/'],
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setup.ts',
+    '<rootDir>/__tests__/support/setupRendering.ts',
+  ],
   moduleNameMapper: {
     // Runs WatermelonDB's SQLite adapter on better-sqlite3.
     '^\\./makeDispatcher$':

@@ -9,6 +9,7 @@ import type {
   Services,
 } from '@services/types';
 
+import { createTestAudioDevices } from './audioDevices';
 import { createSqliteFactory } from './database';
 
 const GRANTED = { isGranted: true, canScheduleExactly: true };
@@ -56,6 +57,7 @@ export const createTestServices = () => {
       clearTokens: () => keystore.removeItem('tokens'),
     },
     connectivity: createTestConnectivity(),
+    audio: createTestAudioDevices(),
     haptics: { triggerFeedback: jest.fn() },
     DatePicker: TestDatePicker,
     notifications: {

@@ -6,6 +6,8 @@ import { createAppStore, type AppStore } from '@store/store';
 
 import { mirrorRunningSession, mirrorSettings } from './databaseMirror';
 import { persistPreferences } from './preferenceStorage';
+import { assertSchemaVersion } from './schemaVersionGuard';
+import { createServerServices, type ServerServices } from './serverServices';
 import type { Services, Unsubscribe } from './types';
 
 /** What every long-running service is built from. */
@@ -15,16 +17,20 @@ export type CoreRuntime = {
   store: AppStore;
 };
 
-export type Runtime = CoreRuntime & {
-  /** Stops all background work. */
-  dispose: () => void;
-};
+export type Runtime = CoreRuntime &
+  ServerServices & {
+    /** Stops all background work. */
+    dispose: () => void;
+  };
 
 /** Opens the journal and starts the work that outlives any screen. */
 export const createRuntime = async (services: Services): Promise<Runtime> => {
+  await assertSchemaVersion(services.keyValueStorage);
   const database = await openDatabase(services.createDatabaseAdapter);
   const store = createAppStore();
   const core: CoreRuntime = { services, database, store };
+  const { loadAccount, startAutomaticSync, ...server } =
+    createServerServices(core);
 
   const subscriptions: Unsubscribe[] = [
     await persistPreferences(core),
@@ -34,9 +40,12 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
       store.dispatch(connectionChanged(state)),
     ),
   ];
+  await loadAccount();
+  subscriptions.push(startAutomaticSync());
 
   return {
     ...core,
+    ...server,
     dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };
 };

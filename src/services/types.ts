@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { AdapterFactory } from '@database/openDatabase';
 
+import type { AudioDevices } from './audio/types';
+
 export type Unsubscribe = () => void;
 
 /** Small values that belong to this device and are never synced. */
@@ -101,6 +103,7 @@ export type Services = {
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;
   connectivity: Connectivity;
+  audio: AudioDevices;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   notifications: Notifications;

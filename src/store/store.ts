@@ -1,13 +1,21 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
+import { accountSlice } from './accountSlice';
+import { backupSlice } from './backupSlice';
 import { connectionSlice } from './connectionSlice';
+import { mediaSlice } from './mediaSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { recordingSlice } from './recordingSlice';
 import { runningSessionSlice } from './runningSessionSlice';
 import { settingsSlice } from './settingsSlice';
 
 const rootReducer = combineSlices(
+  accountSlice,
+  backupSlice,
   connectionSlice,
+  mediaSlice,
   preferencesSlice,
+  recordingSlice,
   runningSessionSlice,
   settingsSlice,
 );

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@services/types';
 
+import { createNativeAudioDevices } from './audio/createNativeAudioDevices';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDatabaseAdapter } from './databaseAdapter';
 import { createNativeDocumentPicker } from './documentPicker';
@@ -21,6 +22,7 @@ export const createNativeServices = (apiUrl: string): Services => {
     keyValueStorage,
     tokenStorage: createNativeTokenStorage(keyValueStorage),
     connectivity: createNativeConnectivity(),
+    audio: createNativeAudioDevices(),
     haptics: createNativeHaptics(),
     DatePicker: NativeDatePicker,
     notifications: createNativeNotifications(),

@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../App';
+import { loadDemoJournal } from '../demo/loadDemoJournal';
+
+import { createBrowserServices } from './createBrowserServices';
+
+const services = createBrowserServices();
+
+if (new URLSearchParams(window.location.search).has('demo')) {
+  await loadDemoJournal(services);
+  // Otherwise a reload after signing out would load the demo again.
+  window.history.replaceState(null, '', '/');
+}
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App services={services} />,
+);

@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+
+import {
+  NavigationContainer,
+  type InitialState,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from '@/types/navigation';
+import { useAppSelector } from '@hooks/useAppSelector';
+import { useReduceMotion } from '@hooks/useReduceMotion';
+import { RetireRulesScreen } from '@screens/RetireRulesScreen';
+import { RoutineEditorScreen } from '@screens/RoutineEditor/RoutineEditorScreen';
+import { RoutinesScreen } from '@screens/Routines/RoutinesScreen';
+import { SetupScreen } from '@screens/Setup/SetupScreen';
+import { WelcomeScreen } from '@screens/WelcomeScreen';
+
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+type RootNavigatorProps = {
+  ref?: Ref<NavigationContainerRef<RootStackParamList>>;
+  initialState?: InitialState;
+};
+
+export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
+  const navigationTheme = useNavigationTheme();
+  const isMotionReduced = useReduceMotion();
+  const hasCompletedWelcome = useAppSelector(
+    state => state.preferences.hasCompletedWelcome,
+  );
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      {...props}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
+      >
+        {hasCompletedWelcome ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        <Stack.Screen name="Routines" component={RoutinesScreen} />
+        <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="RetireRules" component={RetireRulesScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+
+import type { TabParamList } from '@/types/navigation';
+import { SettingsScreen } from '@screens/Settings/SettingsScreen';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+export const TabNavigator = (): ReactElement => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);
