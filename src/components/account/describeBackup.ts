@@ -1,0 +1,56 @@
+import upperFirst from 'lodash/upperFirst';
+import moment from 'moment';
+
+import { hasPendingUploads } from '@domain/backup';
+import type { Timestamp } from '@domain/records';
+import { formatCount } from '@utils/formatNumber';
+
+import { describePendingBackup } from './describePendingBackup';
+import type { BackupSummary } from './useBackupSummary';
+
+const MINUTE_MS = 60_000;
+
+const formatTimeSince = (timestamp: Timestamp, now: Timestamp): string =>
+  now - timestamp < MINUTE_MS ? 'just now' : moment(timestamp).from(now);
+
+export const describeBackup = (
+  { status, pending, rejectedCount, lastSyncedAt }: BackupSummary,
+  now: Timestamp,
+): { title: string; subtitle: string } => {
+  const timeText =
+    lastSyncedAt === null ? '' : formatTimeSince(lastSyncedAt, now);
+  const lastBackupText = timeText
+    ? `Last backup ${timeText}`
+    : 'Not backed up yet';
+  const waitingText = `${describePendingBackup({ ...pending, hasRunningSession: false })} waiting`;
+  const progressText = hasPendingUploads(pending)
+    ? waitingText
+    : lastBackupText;
+
+  switch (status) {
+    case 'signedOut':
+      return {
+        title: 'Not backed up',
+        subtitle: 'Your journal is only on this phone',
+      };
+    case 'signInRequired':
+      return { title: 'Sign-in needed', subtitle: progressText };
+    case 'offline':
+      return { title: 'Offline', subtitle: progressText };
+    case 'restoring':
+      return { title: 'Restoring…', subtitle: 'Bringing back your journal' };
+    case 'syncing':
+      return { title: 'Syncing…', subtitle: progressText };
+    case 'failed':
+      return { title: 'Backup failed', subtitle: progressText };
+    case 'rejected':
+      return {
+        title: `${formatCount(rejectedCount, 'change')} couldn’t be backed up`,
+        subtitle: 'Still saved on this phone',
+      };
+    case 'pending':
+      return { title: waitingText, subtitle: lastBackupText };
+    case 'backedUp':
+      return { title: 'Backed up', subtitle: upperFirst(timeText) };
+  }
+};

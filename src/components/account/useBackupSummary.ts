@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { fetchPendingBackup } from '@database/unsyncedRecords';
+import {
+  getBackupStatus,
+  type BackupStatus,
+  type PendingBackup,
+} from '@domain/backup';
+import { TABLE_NAMES, type Timestamp } from '@domain/records';
+import { useAppSelector } from '@hooks/useAppSelector';
+import { useLiveQuery, type QueryState } from '@hooks/useLiveQuery';
+
+export type BackupSummary = {
+  status: BackupStatus;
+  pending: PendingBackup;
+  rejectedCount: number;
+  lastSyncedAt: Timestamp | null;
+};
+
+export const useBackupSummary = (): QueryState<BackupSummary> => {
+  const { owner, profile } = useAppSelector(state => state.account);
+  const backup = useAppSelector(state => state.backup);
+  const isConnected = useAppSelector(state => state.connection.isConnected);
+  const query = useLiveQuery(TABLE_NAMES, fetchPendingBackup, {
+    isEnabled: useIsFocused(),
+  });
+  if (query.status !== 'ready') {
+    return query;
+  }
+
+  const conditions = {
+    ...backup,
+    hasOwner: owner !== null,
+    isSignedIn: profile !== null,
+    isConnected,
+    pending: query.data,
+  };
+  return {
+    status: 'ready',
+    data: { ...conditions, status: getBackupStatus(conditions) },
+  };
+};
