@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_RATING, MIN_RATING } from './limits';
-import type { Timestamp } from './records';
+import type { Session, Timestamp } from './records';
 import { getDurationError } from './session';
 import { createTextSchema } from './text';
+
+const QUARTER_HOUR_MS = 15 * 60_000;
 
 /** A duration as it is typed. A blank field means zero. */
 export type DurationText = { minutes: string; seconds: string };
@@ -78,3 +80,27 @@ export const createTimingSchema = (
 export const createSessionSchema = (
   getNow: () => Timestamp,
 ): typeof sessionSchema => sessionSchema.superRefine(createTimingCheck(getNow));
+
+export const toSessionFormValues = (session: Session): SessionFormValues => ({
+  reedId: session.reedId,
+  startedAt: session.startedAt,
+  durationSec: toDurationText(session.durationSec),
+  instrumentId: session.instrumentId,
+  mouthpieceId: session.mouthpieceId,
+  isBreakIn: session.isBreakIn,
+  rating: session.rating,
+  notes: session.notes,
+});
+
+/** A new session starts on the last quarter hour that is an hour before `now`. */
+export const buildBlankSessionValues = (
+  now: Timestamp,
+): Pick<
+  SessionFormValues,
+  'startedAt' | 'durationSec' | 'rating' | 'notes'
+> => ({
+  startedAt: now - (now % QUARTER_HOUR_MS) - 4 * QUARTER_HOUR_MS,
+  durationSec: { minutes: '', seconds: '' },
+  rating: null,
+  notes: '',
+});

@@ -70,7 +70,7 @@ export const getStepOutcome = (
   };
 };
 
-type StepContext = {
+export type StepContext = {
   reed: Reed;
   routine: Routine | null;
   startedAt: Timestamp;

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import type { Theme } from '@/theme/theme';
+import { Button } from '@components/Button';
+import { PressableOpacity } from '@components/PressableOpacity';
+import { ReedIllustration } from '@components/ReedIllustration';
+import { Typography } from '@components/Typography';
+import { useAppSelector } from '@hooks/useAppSelector';
+import { useRecord } from '@hooks/useRecord';
+import { useStopSession } from '@hooks/useStopSession';
+import { useThemedStyles } from '@hooks/useTheme';
+
+import { ElapsedTime } from './ElapsedTime';
+
+/** Renders nothing unless a session is running. */
+export const RunningSessionBar = (): ReactElement | null => {
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const stopSession = useStopSession();
+  const session = useAppSelector(state => state.runningSession);
+  const reedQuery = useRecord('reeds', session?.reedId);
+  const reed = reedQuery.status === 'ready' ? reedQuery.data : null;
+
+  if (!session || !reed) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <View style={styles.bar}>
+        <PressableOpacity
+          aria-label={`Open the running session on ${reed.label}`}
+          onPress={() => navigation.navigate('Session')}
+          style={styles.summary}
+        >
+          <ReedIllustration instrument={reed.instrument} height={32} />
+          <Typography variant="rowTitle" numberOfLines={1} style={styles.label}>
+            {reed.label}
+          </Typography>
+          <ElapsedTime startedAt={session.startedAt} variant="value" />
+        </PressableOpacity>
+        <Button label="Stop" size="compact" onPress={stopSession} />
+      </View>
+    </View>
+  );
+};
+
+const createStyles = ({ colors, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    container: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.background,
+    },
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingVertical: spacing.xs,
+      paddingRight: spacing.sm,
+      borderRadius: radius.card,
+      backgroundColor: colors.accentSoft,
+    },
+    summary: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.md,
+    },
+    label: { flex: 1 },
+  });

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import ListChecks from 'lucide-react-native/icons/list-checks';
+
+import { ListGroup } from '@components/ListGroup';
+import { SwitchRow } from '@components/SwitchRow';
+import type { SessionWithReed } from '@database/sessionContext';
+import { toSessionStep, type BreakInProgress } from '@domain/breakIn';
+import type { SessionStep } from '@domain/records';
+import { describeNextStep, isDayAlreadyCounted } from '@domain/sessionStep';
+import { useToday } from '@hooks/useToday';
+import { formatCount } from '@utils/formatNumber';
+
+import { CardText } from './CardText';
+
+type BreakInCardProps = SessionWithReed & {
+  progress: BreakInProgress;
+  onChange: (step: SessionStep) => void;
+};
+
+export const BreakInCard = ({
+  session,
+  reed,
+  progress,
+  onChange,
+}: BreakInCardProps): ReactElement => {
+  const today = useToday();
+  const { instruction, minutes } = progress.step;
+  const stepText = isDayAlreadyCounted(session, reed)
+    ? {
+        title: 'Today’s step is done',
+        text: `Only one step counts each day. ${describeNextStep(progress, today)}.`,
+      }
+    : {
+        title: 'Today’s step',
+        text: instruction || `Play for ${formatCount(minutes, 'minute')}.`,
+      };
+
+  return (
+    <ListGroup>
+      {session.isBreakIn && <CardText {...stepText} />}
+      <SwitchRow
+        icon={ListChecks}
+        title="Break-in session"
+        value={session.isBreakIn}
+        onChange={isOn => onChange(toSessionStep(isOn ? progress : null))}
+      />
+    </ListGroup>
+  );
+};
