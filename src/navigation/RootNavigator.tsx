@@ -14,6 +14,9 @@ import { RetireRulesScreen } from '@screens/RetireRulesScreen';
 import { RoutineEditorScreen } from '@screens/RoutineEditor/RoutineEditorScreen';
 import { RoutinesScreen } from '@screens/Routines/RoutinesScreen';
 import { SetupScreen } from '@screens/Setup/SetupScreen';
+import { RestoreScreen } from '@screens/SignIn/RestoreScreen';
+import { SignInCodeScreen } from '@screens/SignIn/SignInCodeScreen';
+import { SignInEmailScreen } from '@screens/SignIn/SignInEmailScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
 
 import { TabNavigator } from './TabNavigator';
@@ -54,6 +57,9 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="RetireRules" component={RetireRulesScreen} />
+        <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

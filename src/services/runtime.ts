@@ -4,6 +4,7 @@ import { openDatabase } from '@database/openDatabase';
 import { connectionChanged } from '@store/connectionSlice';
 import { createAppStore, type AppStore } from '@store/store';
 
+import { startAudioServices, type AudioServices } from './audio/audioServices';
 import { mirrorRunningSession, mirrorSettings } from './databaseMirror';
 import { persistPreferences } from './preferenceStorage';
 import { assertSchemaVersion } from './schemaVersionGuard';
@@ -19,6 +20,7 @@ export type CoreRuntime = {
 
 export type Runtime = CoreRuntime &
   ServerServices & {
+    audio: AudioServices;
     /** Stops all background work. */
     dispose: () => void;
   };
@@ -40,12 +42,14 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
       store.dispatch(connectionChanged(state)),
     ),
   ];
+  const audio = await startAudioServices(core, server);
   await loadAccount();
-  subscriptions.push(startAutomaticSync());
+  subscriptions.push(audio.dispose, startAutomaticSync());
 
   return {
     ...core,
     ...server,
+    audio,
     dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };
 };

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { BackupStatusCard } from '@components/account/BackupStatusCard';
 import { Screen } from '@components/Screen';
 
+import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { PlayingSection } from './PlayingSection';
 
 export const SettingsScreen = (): ReactElement => (
   <Screen variant="tab" title="Settings">
+    <BackupStatusCard />
     <AppearanceSection />
     <PlayingSection />
+    <AccountSection />
   </Screen>
 );
