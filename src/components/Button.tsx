@@ -23,6 +23,9 @@ const VARIANTS = {
   dangerText: { background: null, foreground: 'danger' },
 } as const;
 
+/** Lets two buttons share a line without a word breaking. */
+const MAX_FONT_SCALE = 1.5;
+
 /** What a component needs to offer one action as a button. */
 export type ButtonAction = {
   label: string;
@@ -81,6 +84,7 @@ export const Button = ({
           variant={hasSmallLabel ? 'buttonCompact' : 'rowTitle'}
           color={foreground}
           align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -40,7 +40,13 @@ export const Chip = ({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          trailingIcon && styles.withTrailingIcon,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon icon={icon} color={color} size={14} />}
         <Typography
           variant="label"
@@ -73,6 +79,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    withTrailingIcon: { paddingRight: spacing.sm },
     selected: {
       borderColor: colors.accent,
       backgroundColor: colors.accentSoft,

@@ -48,6 +48,7 @@ export const EmptyState = ({
           role="heading"
           variant={isFull ? 'heading' : 'rowTitle'}
           align="center"
+          style={styles.title}
         >
           {title}
         </Typography>
@@ -86,4 +87,5 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       backgroundColor: colors.accentSoft,
     },
     text: { gap: spacing.sm, width: '100%', maxWidth: 300 },
+    title: { paddingHorizontal: spacing.xxl },
   });

@@ -14,7 +14,7 @@ type ErrorStateProps = {
 
 export const ErrorState = ({
   title = 'That didn’t load',
-  message = 'Something went wrong. Have another go.',
+  message = 'Something went wrong while loading.',
   size,
   onRetry,
 }: ErrorStateProps): ReactElement => {

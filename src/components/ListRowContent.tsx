@@ -17,7 +17,7 @@ export type ListRowContentProps = {
   /** Truncates a subtitle that holds free text, such as notes. */
   subtitleLineCount?: number;
   icon?: LucideIcon;
-  /** Drawn where `icon` would be. */
+  /** A non-interactive element, drawn where `icon` would be. */
   leading?: ReactNode;
   /** Drawn after the title. */
   badge?: ReactNode;

@@ -1,9 +1,9 @@
 import { createContext } from 'react';
-import type { AccessibilityProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 
 export type RowActionProps = Pick<
-  AccessibilityProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
 >;
 
 /**

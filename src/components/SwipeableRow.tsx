@@ -40,6 +40,8 @@ export const SwipeableRow = ({
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+    // The release that ends a swipe must not also press the row.
+    ...(isRevealed && { disabled: true }),
   };
 
   return (

@@ -19,7 +19,7 @@ const TOAST_DURATION_MS = 3500;
 
 type ToastProviderProps = { children: ReactNode };
 
-/** Shows toasts at the top, clear of the keyboard and every bottom action. */
+/** Shows toasts under the header, clear of the keyboard and bottom actions. */
 export const ToastProvider = ({
   children,
 }: ToastProviderProps): ReactElement => {
@@ -73,13 +73,13 @@ export const ToastProvider = ({
   );
 };
 
-const createStyles = ({ colors, radius, shadows, spacing }: Theme) =>
+const createStyles = ({ colors, radius, shadows, sizes, spacing }: Theme) =>
   StyleSheet.create({
     toast: {
       position: 'absolute',
       alignSelf: 'center',
       maxWidth: '90%',
-      marginTop: spacing.sm,
+      marginTop: sizes.header,
       paddingHorizontal: spacing.screen,
       paddingVertical: spacing.md,
       borderRadius: radius.sheet,

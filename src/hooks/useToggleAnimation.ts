@@ -37,6 +37,7 @@ export const useToggleAnimation = (isOn: boolean): ToggleAnimation => {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     });
+    // Runs for an interrupted animation too, so that no overlay stays mounted.
     animation.start(() => {
       if (!isOn) {
         setIsPresent(false);

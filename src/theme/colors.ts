@@ -18,7 +18,7 @@ const LIGHT_COLORS = {
   border: '#E4DFD6',
   text: '#1D1A16',
   textSecondary: '#6A6359',
-  /** Text on a fill of `accent`, `danger` or a chart series. */
+  /** Text on a fill of `accent` or `danger`. */
   onAccent: '#FFFFFF',
   success: '#2B6E49',
   successSoft: '#E1F0E6',

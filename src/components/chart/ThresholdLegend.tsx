@@ -18,12 +18,13 @@ export const ThresholdLegend = ({
     <Svg width={SAMPLE_WIDTH} height={3}>
       <ThresholdLine y={1.5} width={SAMPLE_WIDTH} />
     </Svg>
-    <Typography variant="caption" color="textSecondary">
+    <Typography variant="caption" color="textSecondary" style={styles.label}>
       {label}
     </Typography>
   </View>
 );
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  label: { flexShrink: 1 },
 });
