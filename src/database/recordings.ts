@@ -1,5 +1,6 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
 
 import type { UploadFailures } from '@domain/audio/upload';
 import type { RecordFields, Recording, TableName } from '@domain/records';
@@ -8,6 +9,7 @@ import { fetchInChunks, fetchRecords, findRecord } from './queries';
 import { buildRecord, saveRecords, updateRecord } from './writes';
 
 const UPLOAD_FAILURES_KEY = 'uploadFailures';
+const LATEST_FIRST = Q.sortBy('recorded_at', Q.desc);
 
 /** Deleting a reed hides its recordings. */
 export const RECORDING_TABLES: TableName[] = ['recordings', 'reeds'];
@@ -28,7 +30,7 @@ export const fetchRecordings = (
     'recordings',
     ...(reedId ? [Q.where('reed_id', reedId)] : []),
     ...(sessionId ? [Q.where('session_id', sessionId)] : []),
-    Q.sortBy('recorded_at', Q.desc),
+    LATEST_FIRST,
     ...(limit ? [Q.take(limit)] : []),
   );
 
@@ -40,6 +42,35 @@ export const findLatestRecording = async (
     fetchRecords(database, 'recordings', Q.where('session_id', Q.oneOf(ids))),
   );
   return maxBy(recordings, 'recordedAt') ?? null;
+};
+
+export type LabeledRecording = { recording: Recording; reedLabel: string };
+
+/** Returns every recording of `reedId`, then the latest of the other reeds. */
+export const fetchComparableRecordings = async (
+  database: Database,
+  reedId: string,
+  otherRecordingLimit: number,
+): Promise<LabeledRecording[]> => {
+  const recordings = [
+    ...(await fetchRecordings(database, { reedId })),
+    ...(await fetchRecords(
+      database,
+      'recordings',
+      Q.where('reed_id', Q.notEq(reedId)),
+      LATEST_FIRST,
+      Q.take(otherRecordingLimit),
+    )),
+  ];
+  const reeds = await fetchInChunks(
+    uniq(recordings.map(recording => recording.reedId)),
+    ids => fetchRecords(database, 'reeds', Q.where('id', Q.oneOf(ids))),
+  );
+  const labelByReedId = new Map(reeds.map(reed => [reed.id, reed.label]));
+  return recordings.map(recording => ({
+    recording,
+    reedLabel: labelByReedId.get(recording.reedId) ?? '',
+  }));
 };
 
 /** Selects like `fetchRecords`, without parsing any waveform. */
@@ -58,6 +89,13 @@ const fetchVisibleIds = (
 
 export const fetchRecordingIds = (database: Database): Promise<string[]> =>
   fetchVisibleIds(database);
+
+/** Returns those of `recordingIds` that have not been deleted. */
+export const fetchExistingIds = (
+  database: Database,
+  recordingIds: string[],
+): Promise<string[]> =>
+  fetchVisibleIds(database, Q.where('id', Q.oneOf(recordingIds)));
 
 export const fetchPendingIds = (database: Database): Promise<string[]> =>
   fetchVisibleIds(database, Q.where('remote_path', null));
