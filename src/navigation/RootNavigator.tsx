@@ -10,14 +10,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { RootStackParamList } from '@/types/navigation';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useReduceMotion } from '@hooks/useReduceMotion';
+import { AlertsScreen } from '@screens/AlertsScreen';
+import { RecordingsScreen } from '@screens/Recordings/RecordingsScreen';
 import { RetireRulesScreen } from '@screens/RetireRulesScreen';
 import { RoutineEditorScreen } from '@screens/RoutineEditor/RoutineEditorScreen';
 import { RoutinesScreen } from '@screens/Routines/RoutinesScreen';
+import { SessionScreen } from '@screens/Session/SessionScreen';
+import { SessionEditorScreen } from '@screens/SessionEditor/SessionEditorScreen';
 import { SetupScreen } from '@screens/Setup/SetupScreen';
 import { RestoreScreen } from '@screens/SignIn/RestoreScreen';
 import { SignInCodeScreen } from '@screens/SignIn/SignInCodeScreen';
 import { SignInEmailScreen } from '@screens/SignIn/SignInEmailScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
+import { WrapUpScreen } from '@screens/WrapUp/WrapUpScreen';
 
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -60,6 +65,11 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
         <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="WrapUp" component={WrapUpScreen} />
+        <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+        <Stack.Screen name="Recordings" component={RecordingsScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -13,6 +13,7 @@ import type { Theme } from '@/theme/theme';
 import type { TabParamList } from '@/types/navigation';
 import { Icon } from '@components/Icon';
 import { PressableOpacity } from '@components/PressableOpacity';
+import { RunningSessionBar } from '@components/session/RunningSessionBar';
 import { Typography } from '@components/Typography';
 import { useThemedStyles } from '@hooks/useTheme';
 
@@ -33,6 +34,7 @@ export const TabBar = ({
 
   return (
     <View>
+      <RunningSessionBar />
       <View
         role="tablist"
         style={[styles.tabs, { paddingBottom: insets.bottom }]}

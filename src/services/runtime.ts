@@ -4,6 +4,7 @@ import { openDatabase } from '@database/openDatabase';
 import { connectionChanged } from '@store/connectionSlice';
 import { createAppStore, type AppStore } from '@store/store';
 
+import { createAlertService, type AlertService } from './alerts/alertService';
 import { startAudioServices, type AudioServices } from './audio/audioServices';
 import { mirrorRunningSession, mirrorSettings } from './databaseMirror';
 import { persistPreferences } from './preferenceStorage';
@@ -20,6 +21,7 @@ export type CoreRuntime = {
 
 export type Runtime = CoreRuntime &
   ServerServices & {
+    alerts: AlertService;
     audio: AudioServices;
     /** Stops all background work. */
     dispose: () => void;
@@ -42,13 +44,15 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
       store.dispatch(connectionChanged(state)),
     ),
   ];
+  const alerts = createAlertService(core);
   const audio = await startAudioServices(core, server);
   await loadAccount();
-  subscriptions.push(audio.dispose, startAutomaticSync());
+  subscriptions.push(alerts.dispose, audio.dispose, startAutomaticSync());
 
   return {
     ...core,
     ...server,
+    alerts,
     audio,
     dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };

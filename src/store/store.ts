@@ -4,6 +4,7 @@ import { accountSlice } from './accountSlice';
 import { backupSlice } from './backupSlice';
 import { connectionSlice } from './connectionSlice';
 import { mediaSlice } from './mediaSlice';
+import { notificationPermissionSlice } from './notificationPermissionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordingSlice } from './recordingSlice';
 import { runningSessionSlice } from './runningSessionSlice';
@@ -14,6 +15,7 @@ const rootReducer = combineSlices(
   backupSlice,
   connectionSlice,
   mediaSlice,
+  notificationPermissionSlice,
   preferencesSlice,
   recordingSlice,
   runningSessionSlice,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import Bell from 'lucide-react-native/icons/bell';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Music from 'lucide-react-native/icons/music';
 
@@ -42,6 +43,12 @@ export const PlayingSection = (): ReactElement => {
           value={`Below ${formatRating(minRating)}`}
           hasChevron
           onPress={() => navigation.navigate('RetireRules')}
+        />
+        <ListRow
+          icon={Bell}
+          title="Alerts"
+          hasChevron
+          onPress={() => navigation.navigate('Alerts')}
         />
       </ListGroup>
     </>
