@@ -1,6 +1,7 @@
 import {
   buildRotationQueue,
   countDaysSinceLastSession,
+  selectCurrentRotation,
   selectNextDueReed,
   selectNextReed,
 } from '@domain/rotation';
@@ -35,16 +36,11 @@ describe('buildRotationQueue', () => {
     const active = buildPlayedReed('2026-12-01');
     const due = buildDueReed('Box B #1');
 
-    expect(buildRotationQueue([active, due], null, TODAY)).toEqual([
-      due,
-      active,
-    ]);
+    expect(buildRotationQueue([active, due], TODAY)).toEqual([due, active]);
   });
 
   it('leaves out a breaking-in reed whose step is done today', () => {
-    expect(
-      buildRotationQueue([buildDoneReed('Box B #1')], null, TODAY),
-    ).toEqual([]);
+    expect(buildRotationQueue([buildDoneReed('Box B #1')], TODAY)).toEqual([]);
   });
 
   it('orders active reeds from never played to most recently played', () => {
@@ -52,7 +48,7 @@ describe('buildRotationQueue', () => {
     const older = buildPlayedReed('2027-01-02');
     const unplayed = buildHydratedReed();
 
-    expect(buildRotationQueue([recent, older, unplayed], null, TODAY)).toEqual([
+    expect(buildRotationQueue([recent, older, unplayed], TODAY)).toEqual([
       unplayed,
       older,
       recent,
@@ -66,17 +62,19 @@ describe('buildRotationQueue', () => {
     );
     const recent = buildPlayedReed(TODAY);
 
-    expect(buildRotationQueue([flagged, recent], null, TODAY)).toEqual([
+    expect(buildRotationQueue([flagged, recent], TODAY)).toEqual([
       recent,
       flagged,
     ]);
   });
+});
 
+describe('selectCurrentRotation', () => {
   it('keeps to the instrument that was played last', () => {
     const clarinet = buildPlayedReed('2027-01-07');
     const oboe = buildPlayedReed('2027-01-02', { instrument: 'oboe' });
 
-    expect(buildRotationQueue([clarinet, oboe], oboe, TODAY)).toEqual([oboe]);
+    expect(selectCurrentRotation([clarinet, oboe], oboe)).toEqual([oboe]);
   });
 
   it('uses the most recently played reed when the last instrument has none', () => {
@@ -84,7 +82,7 @@ describe('buildRotationQueue', () => {
     const clarinet = buildPlayedReed('2027-01-07');
     const bassoon = buildHydratedReed({ instrument: 'bassoon' });
 
-    expect(buildRotationQueue([oboe, clarinet], bassoon, TODAY)).toEqual([
+    expect(selectCurrentRotation([oboe, clarinet], bassoon)).toEqual([
       clarinet,
     ]);
   });
@@ -93,9 +91,7 @@ describe('buildRotationQueue', () => {
     const soprano = buildPlayedReed('2027-01-07');
     const bass = buildPlayedReed('2027-01-02', { instrumentId: 'bass' });
 
-    expect(buildRotationQueue([soprano, bass], soprano, TODAY)).toEqual([
-      soprano,
-    ]);
+    expect(selectCurrentRotation([soprano, bass], soprano)).toEqual([soprano]);
   });
 });
 

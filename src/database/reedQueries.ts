@@ -86,7 +86,7 @@ export const findLastPlayedReed = async (
 /** Returns the ids of the reeds that have a session on `mouthpieceId`. */
 export const fetchMouthpieceReedIds = (
   database: Database,
-  mouthpieceId: string,
+  mouthpieceId: string | null,
 ): Promise<string[]> =>
   database
     .get('reeds')

@@ -39,6 +39,12 @@ export const searchReeds = <T extends ReedRecord>(
   );
 };
 
+export const matchesInstrument = (
+  reed: ReedRecord,
+  instrument: ReedFilters['instrument'],
+): boolean =>
+  [null, reed.instrument, getInstrumentKey(reed)].includes(instrument);
+
 /**
  * Applies every filter but `status`, which selects groups instead.
  * `mouthpieceReedIds` holds the reeds played on `mouthpieceId`.
@@ -50,9 +56,4 @@ export const filterReeds = <T extends ReedRecord>(
 ): T[] =>
   searchReeds(reeds, searchText)
     .filter(reed => mouthpieceId === null || mouthpieceReedIds.has(reed.id))
-    .filter(
-      reed =>
-        instrument === null ||
-        instrument === reed.instrument ||
-        instrument === getInstrumentKey(reed),
-    );
+    .filter(reed => matchesInstrument(reed, instrument));

@@ -54,31 +54,34 @@ export const selectNextDueReed = (
 };
 
 /**
- * Orders the playable reeds of one instrument: due break-in steps, then active
- * reeds by time since their last session, then those with a retire hint.
- *
- * The instrument is `lastInstrument` if it has one of `reeds`, and otherwise
- * that of the most recently played of `reeds`.
+ * Returns those of `reeds` that belong to `lastInstrument`. If it has none, the
+ * instrument is that of the most recently played of `reeds`.
  */
-export const buildRotationQueue = (
+export const selectCurrentRotation = (
   reeds: Reed[],
   lastInstrument: ReedInstrument | null,
-  today: LocalDate,
 ): Reed[] => {
   const instrument =
     reeds.find(
       reed => lastInstrument && hasSameInstrument(reed, lastInstrument),
     ) ?? maxBy(reeds, reed => reed.lastPlayedAt ?? 0);
-  const candidates = reeds.filter(
+  return reeds.filter(
     reed => instrument && hasSameInstrument(reed, instrument),
   );
-  const activeReeds = sortBy(
-    candidates.filter(reed => reed.status === 'active'),
+};
+
+/**
+ * Orders the playable `reeds`: due break-in steps, then active reeds by time
+ * since their last session, then active reeds with a retire hint.
+ */
+export const buildRotationQueue = (reeds: Reed[], today: LocalDate): Reed[] => [
+  ...selectDueReeds(reeds, today),
+  ...sortBy(
+    reeds.filter(reed => reed.status === 'active'),
     reed => reed.retireHint !== null,
     reed => reed.lastPlayedAt ?? 0,
-  );
-  return [...selectDueReeds(candidates, today), ...activeReeds];
-};
+  ),
+];
 
 /** Skipping past the end of `queue` returns to its start. */
 export const selectNextReed = (

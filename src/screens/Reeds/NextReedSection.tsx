@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import minBy from 'lodash/minBy';
+
+import { Notice } from '@components/Notice';
+import { formatDueDate } from '@components/reed/formatDueDate';
+import type { LocalDate, ReedRecord } from '@domain/records';
+import type { Reed } from '@domain/reed';
+import { buildRotationQueue, selectCurrentRotation } from '@domain/rotation';
+import { useAppSelector } from '@hooks/useAppSelector';
+import type { LifespanLookup } from '@hooks/useExpectedLifespans';
+
+import { NextReedCard } from './NextReedCard';
+
+type NextReedSectionProps = {
+  reeds: Reed[];
+  lastPlayedReed: ReedRecord | null;
+  today: LocalDate;
+  getLifespan: LifespanLookup;
+};
+
+/** Suggests a reed to play, or says when the next break-in step is due. */
+export const NextReedSection = ({
+  reeds,
+  lastPlayedReed,
+  today,
+  getLifespan,
+}: NextReedSectionProps): ReactElement | null => {
+  const runningReedId = useAppSelector(state => state.runningSession?.reedId);
+  const rotation = selectCurrentRotation(reeds, lastPlayedReed);
+  const queue = buildRotationQueue(rotation, today).filter(
+    reed => reed.id !== runningReedId,
+  );
+
+  if (queue.length > 0) {
+    // The key resets Skip whenever the order changes.
+    return (
+      <NextReedCard
+        key={queue.map(reed => reed.id).join()}
+        queue={queue}
+        today={today}
+        getLifespan={getLifespan}
+      />
+    );
+  }
+
+  const upcomingReed = minBy(rotation, reed => reed.breakIn?.dueOn);
+  if (runningReedId || !upcomingReed?.breakIn) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="success"
+      title="All done for today"
+      message={`${upcomingReed.label} is due again ${formatDueDate(upcomingReed.breakIn.dueOn, today)}.`}
+    />
+  );
+};
