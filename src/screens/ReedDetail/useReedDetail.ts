@@ -1,0 +1,45 @@
+import { useCallback } from 'react';
+
+import type { Database } from '@nozbe/watermelondb';
+
+import { fetchAdjustments } from '@database/adjustments';
+import {
+  EQUIPMENT_TABLES,
+  fetchEquipment,
+  type Equipment,
+} from '@database/equipment';
+import { findReed, REED_TABLES } from '@database/reedQueries';
+import type { Adjustment, TableName } from '@domain/records';
+import type { Reed } from '@domain/reed';
+import { useLiveQuery, type QueryState } from '@hooks/useLiveQuery';
+
+const TABLES: TableName[] = [
+  ...REED_TABLES,
+  ...EQUIPMENT_TABLES,
+  'adjustments',
+];
+
+export type ReedDetail = {
+  reed: Reed;
+  adjustments: Adjustment[];
+  equipment: Equipment;
+};
+
+const findReedDetail = async (
+  database: Database,
+  reedId: string,
+): Promise<ReedDetail | null> => {
+  const [reed, adjustments, equipment] = await Promise.all([
+    findReed(database, reedId),
+    fetchAdjustments(database, reedId),
+    fetchEquipment(database),
+  ]);
+  return reed && { reed, adjustments, equipment };
+};
+
+/** The data is null once the reed is deleted, here or on another device. */
+export const useReedDetail = (reedId: string): QueryState<ReedDetail | null> =>
+  useLiveQuery(
+    TABLES,
+    useCallback(database => findReedDetail(database, reedId), [reedId]),
+  );
