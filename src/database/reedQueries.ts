@@ -97,3 +97,15 @@ export const fetchMouthpieceReedIds = (
       ]),
     )
     .fetchIds();
+
+/** Returns up to `maxCount` stored reeds, newest first. */
+export const fetchLatestReeds = (
+  database: Database,
+  maxCount: number,
+): Promise<ReedRecord[]> =>
+  fetchRecords(
+    database,
+    'reeds',
+    Q.sortBy('created_at', Q.desc),
+    Q.take(maxCount),
+  );

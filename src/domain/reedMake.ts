@@ -1,3 +1,6 @@
+import { joinDetails } from '@utils/joinDetails';
+
+import { INSTRUMENT_LABELS } from './labels';
 import type { ReedRecord } from './records';
 
 const DECIMALS_BY_FRACTION: Record<string, string> = {
@@ -37,3 +40,10 @@ export const getMakeKey = (reed: ReedRecord): string =>
 /** `Vandoren V12`; empty when the reed has neither. */
 export const formatBrandAndCut = ({ brand, cut }: ReedRecord): string =>
   `${brand} ${cut}`.trim();
+
+/** `Vandoren V12 · 3.5 · Clarinet` */
+export const formatMake = (
+  reed: ReedRecord,
+  instrumentName: string = INSTRUMENT_LABELS[reed.instrument],
+): string =>
+  joinDetails(formatBrandAndCut(reed), reed.strength, instrumentName);

@@ -15,12 +15,11 @@ import { ScreenList } from '@components/ScreenList';
 import { SearchField } from '@components/SearchField';
 import type { QueryFunction } from '@database/observeQuery';
 import { fetchReedRecords } from '@database/reedQueries';
-import { INSTRUMENT_LABELS, REED_STATUS_LABELS } from '@domain/labels';
+import { REED_STATUS_LABELS } from '@domain/labels';
 import type { ReedRecord, TableName } from '@domain/records';
 import { searchReeds } from '@domain/reedFilters';
-import { formatBrandAndCut } from '@domain/reedMake';
+import { formatMake } from '@domain/reedMake';
 import { useLiveQuery } from '@hooks/useLiveQuery';
-import { joinDetails } from '@utils/joinDetails';
 
 const TABLES: TableName[] = ['reeds'];
 
@@ -50,11 +49,7 @@ export const ReedPickerList = ({
       <ListRow
         role={isMultiple ? 'checkbox' : 'radio'}
         title={reed.label}
-        subtitle={joinDetails(
-          INSTRUMENT_LABELS[reed.instrument],
-          formatBrandAndCut(reed),
-          reed.strength,
-        )}
+        subtitle={formatMake(reed)}
         leading={
           <ReedIllustration
             instrument={reed.instrument}

@@ -40,11 +40,12 @@ export const RetireSheet = ({
     onClose();
   };
 
-  const retirement = useAction(async ({ id, label }: ReedRecord) => {
+  const retireAction = useAction(async ({ id, label }: ReedRecord) => {
+    // Closes first: the sheet would hide the toast of a failed write.
+    closeSheet();
     await updateReed(database, id, record =>
       retireReed(record, toLocalDate(Date.now()), reason),
     );
-    closeSheet();
     showToast(`${label} retired`);
   });
 
@@ -55,11 +56,7 @@ export const RetireSheet = ({
       message="It leaves your rotation and keeps its history."
       footer={
         reed && (
-          <Button
-            label="Retire reed"
-            isBusy={retirement.isPending}
-            onPress={() => retirement.run(reed)}
-          />
+          <Button label="Retire reed" onPress={() => retireAction.run(reed)} />
         )
       }
       onClose={closeSheet}

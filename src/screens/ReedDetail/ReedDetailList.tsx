@@ -16,7 +16,7 @@ import { NotesTab } from './NotesTab';
 import { ReedSummary } from './ReedSummary';
 import { SetupsTab } from './SetupsTab';
 import { useHistoryActions } from './useHistoryActions';
-import type { ReedDetail } from './useReedDetail';
+import type { ReedDetail } from '@hooks/useReedDetail';
 
 const TAB_OPTIONS = [
   { value: 'history', label: 'History' },

@@ -8,7 +8,7 @@ import { Screen } from '@components/Screen';
 import { ReedDetailFooter } from './ReedDetailFooter';
 import { ReedDetailList } from './ReedDetailList';
 import { ReedHeaderActions } from './ReedHeaderActions';
-import { useReedDetail } from './useReedDetail';
+import { useReedDetail } from '@hooks/useReedDetail';
 
 export const ReedDetailScreen = ({
   navigation,

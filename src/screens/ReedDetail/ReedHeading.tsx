@@ -7,10 +7,10 @@ import type { Theme } from '@/theme/theme';
 import { Badge } from '@components/Badge';
 import { ReedIllustration } from '@components/ReedIllustration';
 import { Typography } from '@components/Typography';
-import { INSTRUMENT_LABELS, REED_STATUS_LABELS } from '@domain/labels';
+import { REED_STATUS_LABELS } from '@domain/labels';
 import type { LocalDate } from '@domain/records';
 import type { Reed } from '@domain/reed';
-import { formatBrandAndCut } from '@domain/reedMake';
+import { formatMake } from '@domain/reedMake';
 import { countDaysSinceLastSession } from '@domain/rotation';
 import { useThemedStyles } from '@hooks/useTheme';
 import { formatDate } from '@utils/formatDate';
@@ -41,7 +41,7 @@ type ReedHeadingProps = {
 
 export const ReedHeading = ({
   reed,
-  instrumentName = INSTRUMENT_LABELS[reed.instrument],
+  instrumentName,
   usageRatio,
   today,
 }: ReedHeadingProps): ReactElement => {
@@ -65,7 +65,7 @@ export const ReedHeading = ({
           />
         </View>
         <Typography color="textSecondary">
-          {joinDetails(formatBrandAndCut(reed), reed.strength, instrumentName)}
+          {formatMake(reed, instrumentName)}
         </Typography>
         <Typography variant="caption" color="textSecondary">
           {upperFirst(

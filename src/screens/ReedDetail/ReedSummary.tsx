@@ -13,7 +13,7 @@ import { formatRetireHint } from './formatRetireHint';
 import { LifespanCard } from './LifespanCard';
 import { RatingsCard } from './RatingsCard';
 import { ReedHeading } from './ReedHeading';
-import type { ReedDetail } from './useReedDetail';
+import type { ReedDetail } from '@hooks/useReedDetail';
 
 type ReedSummaryProps = ReedDetail & { today: LocalDate };
 

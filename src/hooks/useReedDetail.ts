@@ -11,7 +11,7 @@ import {
 import { findReed, REED_TABLES } from '@database/reedQueries';
 import type { Adjustment, TableName } from '@domain/records';
 import type { Reed } from '@domain/reed';
-import { useLiveQuery, type QueryState } from '@hooks/useLiveQuery';
+import { useLiveQuery, type QueryState } from './useLiveQuery';
 
 const TABLES: TableName[] = [
   ...REED_TABLES,
