@@ -73,7 +73,6 @@ describe('adding one reed', () => {
   });
 
   it('keeps the form when the write fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     const { database } = await renderEditor();
     await fillField('Label', 'Box C #1');
     failNextWrite(database);

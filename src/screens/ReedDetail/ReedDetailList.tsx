@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/theme/theme';
+import { ReedRecordings } from '@components/audio/ReedRecordings';
 import { Chip } from '@components/Chip';
 import { ChipRow } from '@components/ChipRow';
 import { ListGroupItem } from '@components/ListGroupItem';
@@ -21,6 +22,7 @@ import type { ReedDetail } from '@hooks/useReedDetail';
 const TAB_OPTIONS = [
   { value: 'history', label: 'History' },
   { value: 'setups', label: 'Setups' },
+  { value: 'recordings', label: 'Recordings' },
   { value: 'notes', label: 'Notes' },
 ] as const;
 
@@ -65,6 +67,7 @@ export const ReedDetailList = (detail: ReedDetail): ReactElement => {
             </ChipRow>
           )}
           {tab === 'setups' && <SetupsTab reed={reed} equipment={equipment} />}
+          {tab === 'recordings' && <ReedRecordings reedId={reed.id} />}
           {tab === 'notes' && <NotesTab reed={reed} />}
         </View>
       }

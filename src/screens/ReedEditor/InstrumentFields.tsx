@@ -3,19 +3,10 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { ChipGroup } from '@components/ChipGroup';
+import { INSTRUMENT_TYPE_OPTIONS } from '@components/equipment/instrumentTypeOptions';
 import { SelectField } from '@components/SelectField';
-import { INSTRUMENT_LABELS } from '@domain/labels';
-import {
-  INSTRUMENT_TYPES,
-  type Instrument,
-  type InstrumentType,
-} from '@domain/records';
+import type { Instrument, InstrumentType } from '@domain/records';
 import type { ReedFormValues } from '@domain/reedForm';
-
-const TYPE_OPTIONS = INSTRUMENT_TYPES.map(value => ({
-  value,
-  label: INSTRUMENT_LABELS[value],
-}));
 
 type InstrumentFieldsProps = { instruments: Instrument[] };
 
@@ -43,7 +34,7 @@ export const InstrumentFields = ({
     <>
       <ChipGroup
         label="Instrument"
-        options={TYPE_OPTIONS}
+        options={INSTRUMENT_TYPE_OPTIONS}
         value={type.value}
         onChange={changeType}
       />

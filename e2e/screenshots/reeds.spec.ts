@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+
+import { addReed, closeReed, getReedRow, openReed } from '../steps/reeds';
+import { playSession } from '../steps/sessions';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const chooseOption = (page: Page, name: string) =>
+  page.getByRole('radio', { name }).click();
+
+const openDetailTab = async (page: Page, name: string) => {
+  await chooseOption(page, name);
+  await page
+    .getByRole('heading', { name: 'Ratings' })
+    .evaluate(heading => heading.scrollIntoView());
+};
+
+test('first reed', async ({ page }) => {
+  await page.goto('/');
+  await clickButton(page, 'Continue without an account');
+  await expect(page.getByText('No reeds yet')).toBeVisible();
+  await captureScreen(page, 'reeds-empty');
+
+  await clickButton(page, 'Add reed');
+  await clickButton(page, 'Save reed');
+  await captureScreen(page, 'reed-editor-invalid');
+
+  await page
+    .getByRole('textbox', { name: 'Label' })
+    .fill('Wednesday wind band spare reed');
+  await clickButton(page, 'Save reed');
+  await expect(page.getByRole('heading', { name: 'Ratings' })).toBeVisible();
+  await captureScreen(page, 'reed-detail-new');
+
+  await closeReed(page);
+  await captureScreen(page, 'reeds-long-label');
+});
+
+test('Reeds', async ({ page }) => {
+  await page.goto('/?demo');
+  await expect(getReedRow(page, 'Box B #2')).toBeVisible();
+  await captureScreen(page, 'reeds');
+
+  await getReedRow(page, 'Box B #2').dragTo(getReedRow(page, 'Box B #2'), {
+    sourcePosition: { x: 250, y: 30 },
+    targetPosition: { x: 50, y: 30 },
+    steps: 10,
+  });
+  await expect(
+    page.getByRole('button', { name: 'Hide actions' }),
+  ).toBeVisible();
+  await captureScreen(page, 'reeds-swipe');
+
+  await clickButton(page, 'Retire');
+  await chooseOption(page, 'Chipped');
+  await captureScreen(page, 'reeds-retire');
+  await clickButton(page, 'Close sheet');
+
+  await clickButton(page, 'Search');
+  await page.getByRole('searchbox').fill('Autumn');
+  await captureScreen(page, 'reeds-search');
+
+  await clickButton(page, 'Instrument');
+  await captureScreen(page, 'reeds-filter');
+
+  await chooseOption(page, 'Oboe');
+  await captureScreen(page, 'reeds-no-match');
+});
+
+test('Reed Detail', async ({ page }) => {
+  await page.goto('/?demo');
+  await openReed(page, 'Box A #4');
+  await expect(page.getByRole('heading', { name: 'Life left' })).toBeVisible();
+  await captureScreen(page, 'reed-detail');
+
+  for (const tab of ['Setups', 'Notes', 'History']) {
+    await openDetailTab(page, tab);
+    await captureScreen(page, `reed-detail-${tab.toLowerCase()}`);
+  }
+
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'reed-detail-history-end');
+
+  await clickButton(page, /^Sanding/);
+  await captureScreen(page, 'reed-adjustment');
+});
+
+for (const [label, state] of [
+  ['Box B #2', 'breaking-in'],
+  ['Java #1', 'retire-hint'],
+  ['Autumn #1', 'retired'],
+]) {
+  test(`Reed Detail, ${state}`, async ({ page }) => {
+    await page.goto('/?demo');
+    await clickButton(page, 'Search');
+    await page.getByRole('searchbox').fill(label);
+    await openReed(page, label);
+    await captureScreen(page, `reed-detail-${state}`);
+  });
+}
+
+test('Reed Editor', async ({ page }) => {
+  await page.goto('/?demo');
+  await openReed(page, 'Box B #2');
+  await clickButton(page, 'Edit reed');
+  await clickButton(page, 'Delete reed');
+  await captureScreen(page, 'reed-editor-delete');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Add another like this');
+  await captureScreen(page, 'reed-editor');
+
+  await chooseOption(page, 'A whole box');
+  await page.getByRole('textbox', { name: 'Box name' }).fill('Box C');
+  await captureScreen(page, 'reed-editor-box');
+});
+
+test('Reeds with nothing left to play', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-08T10:00Z' });
+  await page.goto('/?demo');
+  await addReed(page, 'Blue thread', {
+    instrument: 'Bassoon',
+    routineName: 'Five gentle days',
+  });
+  await playSession(page, 'Blue thread', { minutes: 5 });
+  await expect(page.getByText('All done for today')).toBeVisible();
+  await captureScreen(page, 'reeds-done');
+
+  await openReed(page, 'Blue thread');
+  await captureScreen(page, 'reed-detail-one-session');
+});
