@@ -1,3 +1,4 @@
+import type { Database } from '@nozbe/watermelondb';
 import orderBy from 'lodash/orderBy';
 import { v4 as createUuid } from 'uuid';
 
@@ -7,7 +8,6 @@ import {
   createLevelMeter,
   type Measurements,
 } from '@services/audio/levelMeter';
-import type { Runtime } from '@services/runtime';
 
 import { mediaStore } from '../preview/services/audio/blobStore';
 import {
@@ -39,7 +39,7 @@ const measureSamples = (samples: Float32Array): Measurements => {
 };
 
 const addRecording = async (
-  { database }: Runtime,
+  database: Database,
   session: Session,
   tone: Tone,
 ): Promise<void> => {
@@ -60,7 +60,7 @@ const addRecording = async (
 
 /** Gives a few sessions of the saved `journal` audio in the preview's storage. */
 export const addDemoRecordings = async (
-  runtime: Runtime,
+  database: Database,
   { reeds = [], sessions = [] }: RecordSet,
 ): Promise<void> => {
   const latestSessions = orderBy(sessions, 'startedAt', 'desc');
@@ -71,9 +71,8 @@ export const addDemoRecordings = async (
     );
     await Promise.all(
       tones.map((tone, index) =>
-        addRecording(runtime, reedSessions[index], tone),
+        addRecording(database, reedSessions[index], tone),
       ),
     );
   }
-  await runtime.audio.refreshLocalFiles();
 };
