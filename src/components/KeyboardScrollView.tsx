@@ -15,8 +15,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-/** The space, in dp, kept under the focused input for its counter or error. */
-const INPUT_CLEARANCE = 40;
+/** The space, in dp, kept under the focused input for errors and chips. */
+const INPUT_CLEARANCE = 60;
 
 type KeyboardScrollViewProps = {
   contentStyle?: StyleProp<ViewStyle>;
