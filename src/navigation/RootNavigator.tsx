@@ -10,8 +10,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { RootStackParamList } from '@/types/navigation';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useReduceMotion } from '@hooks/useReduceMotion';
+import { AdjustmentEditorScreen } from '@screens/AdjustmentEditor/AdjustmentEditorScreen';
 import { AlertsScreen } from '@screens/AlertsScreen';
 import { RecordingsScreen } from '@screens/Recordings/RecordingsScreen';
+import { ReedDetailScreen } from '@screens/ReedDetail/ReedDetailScreen';
+import { ReedEditorScreen } from '@screens/ReedEditor/ReedEditorScreen';
 import { RetireRulesScreen } from '@screens/RetireRulesScreen';
 import { RoutineEditorScreen } from '@screens/RoutineEditor/RoutineEditorScreen';
 import { RoutinesScreen } from '@screens/Routines/RoutinesScreen';
@@ -54,22 +57,43 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
         }}
       >
         {hasCompletedWelcome ? (
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ReedDetail" component={ReedDetailScreen} />
+            <Stack.Screen name="Recordings" component={RecordingsScreen} />
+            <Stack.Screen name="Routines" component={RoutinesScreen} />
+            <Stack.Screen
+              name="RoutineEditor"
+              component={RoutineEditorScreen}
+            />
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen name="RetireRules" component={RetireRulesScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            {/* Cards, not native modals, which would cover the app's toasts. */}
+            <Stack.Group
+              screenOptions={{
+                animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+              }}
+            >
+              <Stack.Screen name="ReedEditor" component={ReedEditorScreen} />
+              <Stack.Screen
+                name="AdjustmentEditor"
+                component={AdjustmentEditorScreen}
+              />
+              <Stack.Screen name="Session" component={SessionScreen} />
+              <Stack.Screen name="WrapUp" component={WrapUpScreen} />
+              <Stack.Screen
+                name="SessionEditor"
+                component={SessionEditorScreen}
+              />
+            </Stack.Group>
+          </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
-        <Stack.Screen name="Routines" component={RoutinesScreen} />
-        <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
-        <Stack.Screen name="Setup" component={SetupScreen} />
-        <Stack.Screen name="RetireRules" component={RetireRulesScreen} />
         <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
-        <Stack.Screen name="Session" component={SessionScreen} />
-        <Stack.Screen name="WrapUp" component={WrapUpScreen} />
-        <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
-        <Stack.Screen name="Recordings" component={RecordingsScreen} />
-        <Stack.Screen name="Alerts" component={AlertsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
