@@ -8,8 +8,12 @@ import type { RecordSet } from '@domain/records';
 /** `dbName` is `:memory:`, or an absolute path that ends in `.db`. */
 export const createSqliteFactory =
   (dbName = ':memory:'): AdapterFactory =>
-  options =>
-    new SQLiteAdapter({ ...options, dbName, jsi: false });
+  options => {
+    const adapter = new SQLiteAdapter({ ...options, dbName, jsi: false });
+    // `onSetUpError` gets the same error, and Jest fails on an unhandled one.
+    adapter.initializingPromise.catch(() => {});
+    return adapter;
+  };
 
 export const insertRecords = (database: Database, records: RecordSet) =>
   database.write(() => saveRecords(database, records));
