@@ -7,6 +7,7 @@ import { PREFERENCES_KEY } from '@services/preferenceStorage';
 import type { Services } from '@services/types';
 
 import { generateDemoJournal } from './demoJournal';
+import { addDemoRecordings } from './demoRecordings';
 
 /** Resolves once LokiJS has saved, so that the app can open the same database. */
 const closeDatabase = (database: Database): Promise<void> =>
@@ -21,6 +22,7 @@ export const loadDemoJournal = async (services: Services): Promise<void> => {
   if ((await countRecords(database, 'reeds')) === 0) {
     const journal = generateDemoJournal(Date.now());
     await database.write(() => saveRecords(database, journal));
+    await addDemoRecordings(database, journal);
     await services.keyValueStorage.setItem(
       PREFERENCES_KEY,
       JSON.stringify({
