@@ -36,7 +36,7 @@ export type AlertService = {
 
 /** Keeps notifications, vibration and keep-awake in step with the journal. */
 export const createAlertService = (core: CoreRuntime): AlertService => {
-  const { notifications } = core.services;
+  const { haptics, notifications, system } = core.services;
   const refreshRequests = new BehaviorSubject<void>(undefined);
 
   const refreshAlerts = async (
@@ -67,9 +67,9 @@ export const createAlertService = (core: CoreRuntime): AlertService => {
     // Once per launch: on Android, the prompt itself changes `AppState`.
     stepAlerts.pipe(filter(Boolean), take(1), concatMap(requestPermission)),
     syncStepNotification(core, stepAlerts),
-    vibrateAtTarget(core, stepAlerts),
-    keepScreenAwake(core, stepAlerts),
-    syncReminderNotifications(core, reminderPlans),
+    vibrateAtTarget(haptics, stepAlerts),
+    keepScreenAwake(system, stepAlerts),
+    syncReminderNotifications(notifications, reminderPlans),
   ).subscribe();
 
   // The permission, the day and the time zone can change in the background.

@@ -61,7 +61,7 @@ const replaceReminders = (
   );
 
 export const syncReminderNotifications = (
-  { services: { notifications } }: CoreRuntime,
+  notifications: Notifications,
   reminderPlans: Observable<Reminder[]>,
 ): Observable<unknown> =>
   reminderPlans.pipe(

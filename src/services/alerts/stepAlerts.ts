@@ -23,6 +23,7 @@ import { selectIsRecording } from '@store/recordingSlice';
 import { logError } from '@utils/logError';
 
 import type { CoreRuntime } from '../runtime';
+import type { Haptics, SystemControls } from '../types';
 
 const NOTIFICATION_ID = 'step-target';
 
@@ -72,7 +73,7 @@ export const syncStepNotification = (
 
 /** Needs no notification permission, but works only in the foreground. */
 export const vibrateAtTarget = (
-  { services: { haptics } }: CoreRuntime,
+  haptics: Haptics,
   stepAlerts: StepAlerts,
 ): Observable<unknown> =>
   stepAlerts.pipe(
@@ -87,7 +88,7 @@ export const vibrateAtTarget = (
   );
 
 export const keepScreenAwake = (
-  { services: { system } }: CoreRuntime,
+  system: SystemControls,
   stepAlerts: StepAlerts,
 ): Observable<unknown> =>
   stepAlerts.pipe(
