@@ -86,10 +86,10 @@ describe('the step notification', () => {
   });
 
   it('turns silent while recording', async () => {
-    const { startStep, getScheduled, recording } = await startAlerts();
+    const { startStep, getScheduled, audio } = await startAlerts();
     await startStep();
 
-    await recording.startRecording();
+    await audio.startRecording();
 
     await waitFor(() =>
       expect(getScheduled()).toMatchObject([{ isSilent: true }]),

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 
+import { RecordingControl } from '@components/audio/RecordingControl';
 import { Button } from '@components/Button';
 import { DateField } from '@components/DateField';
 import { EmptyState } from '@components/EmptyState';
@@ -16,8 +17,10 @@ import {
   STALE_SESSION_HOURS,
   suggestEndTime,
 } from '@domain/session';
+import { useAppSelector } from '@hooks/useAppSelector';
 import { useStopSession } from '@hooks/useStopSession';
 import { useToday } from '@hooks/useToday';
+import { selectIsRecording } from '@store/recordingSlice';
 import { formatDay, formatTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
 
@@ -30,6 +33,7 @@ export const EndTimePrompt = ({
   const navigation = useNavigation();
   const today = useToday();
   const stopSession = useStopSession();
+  const isRecording = useAppSelector(selectIsRecording);
   const [endedAt, setEndedAt] = useState(() => suggestEndTime(session));
   const startText = `${formatDay(toLocalDate(startedAt), today)}, ${formatTime(startedAt)}`;
 
@@ -73,6 +77,7 @@ export const EndTimePrompt = ({
         error={getEndTimeError(endedAt)}
         onChange={date => setEndedAt(date.getTime())}
       />
+      {isRecording && <RecordingControl />}
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Theme } from '@/theme/theme';
+import { RecordingControl } from '@components/audio/RecordingControl';
 import { ChipRow } from '@components/ChipRow';
 import { Screen } from '@components/Screen';
 import { SetupPicker } from '@components/session/SetupPicker';
@@ -64,6 +65,7 @@ export const RunningSession = ({
       ) : (
         <LastNoteCard sessions={reed.sessions} />
       )}
+      <RecordingControl />
     </Screen>
   );
 };

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { SessionRecordings } from '@components/audio/SessionRecordings';
 import { Button } from '@components/Button';
 import { IconButton } from '@components/IconButton';
 import { Screen } from '@components/Screen';
@@ -103,6 +104,7 @@ export const SessionForm = ({
           </>
         )}
       </FormProvider>
+      {storedSession && <SessionRecordings sessionId={storedSession.id} />}
     </Screen>
   );
 };

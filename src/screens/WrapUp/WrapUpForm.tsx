@@ -7,6 +7,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import type { RootNavigation } from '@/types/navigation';
+import { SessionRecordings } from '@components/audio/SessionRecordings';
 import { Button } from '@components/Button';
 import { CheckboxRow } from '@components/CheckboxRow';
 import { FormTextField } from '@components/FormTextField';
@@ -106,6 +107,7 @@ export const WrapUpForm = ({
         placeholder="Tone, response, tuning…"
         multiline
       />
+      <SessionRecordings sessionId={session.id} />
       {reed.status !== 'retired' && (
         <ListGroup>
           <CheckboxRow
