@@ -22,6 +22,7 @@ import {
   mockAppState,
   setClock,
 } from '../support/sessions';
+import { createTickRecorder } from '../support/timerTick';
 
 const routine = buildRoutine();
 const reed = buildReedRecord({ routineId: routine.id });
@@ -80,6 +81,32 @@ describe('the timer', () => {
     await openSession(0, { sessions: [] });
 
     expect(await screen.findByText('No session is running')).toBeOnTheScreen();
+  });
+});
+
+describe('a tick', () => {
+  const recordSecondTick = async () => {
+    const recordTick = createTickRecorder();
+    const { database } = await openSession(0);
+    await findButton('Instrument: Buffet R13');
+    await recordTick(database, 1);
+    return recordTick(database, 2);
+  };
+
+  it('renders only the timer and its meter', async () => {
+    const { renderedTexts } = await recordSecondTick();
+
+    expect(new Set(renderedTexts)).toEqual(
+      new Set([
+        'Day 1 of 2, step 1 of 2',
+        '00:02',
+        'of 5 min · counts at 4:00',
+      ]),
+    );
+  });
+
+  it('writes nothing', async () => {
+    expect((await recordSecondTick()).writeCount).toBe(0);
   });
 });
 
