@@ -95,6 +95,14 @@ describeContract('moderation', ({ signIn, signInAuthor, signInModerator }) => {
     expect(await parseError(response)).toBe('409 id_conflict');
   });
 
+  it("does not reveal a hidden post to another account's deletion", async () => {
+    await hidePost(reply);
+
+    const response = await reader.sendRequest('DELETE', `/posts/${reply.id}`);
+
+    expect(await parseError(response)).toBe('404 not_found');
+  });
+
   it('hides a thread with its first post', async () => {
     await hidePost(firstPost);
 

@@ -6,14 +6,25 @@ import { requireAccount } from '../authentication';
 import { HttpError } from '../errors';
 import { publishEvent } from '../events';
 import { listThreadPosts, listVisiblePosts, requirePost } from '../posts';
-import type { State } from '../state';
+import type { Account, State, StoredPost } from '../state';
+
+const canReadPost = (
+  state: State,
+  post: StoredPost,
+  viewer: Account,
+): boolean => listVisiblePosts(state, post.threadId, viewer).includes(post);
 
 export const createPostRouter = (state: State): Router => {
   const router = Router();
 
   router.delete('/posts/:postId', (request, response) => {
     const account = requireAccount(state, request);
-    const post = requirePost(state, request.params.postId);
+    const post = requirePost(
+      state,
+      request.params.postId,
+      candidate =>
+        candidate.author === account || canReadPost(state, candidate, account),
+    );
     if (post.author !== account) {
       throw new HttpError('forbidden', `post ${post.id} has another author`);
     }
@@ -31,7 +42,7 @@ export const createPostRouter = (state: State): Router => {
     const reporter = requireAccount(state, request);
     const { reason } = zNewReport.strict().parse(request.body);
     const { reports } = requirePost(state, request.params.postId, post =>
-      listVisiblePosts(state, post.threadId, reporter).includes(post),
+      canReadPost(state, post, reporter),
     );
     const report = reports.get(reporter) ?? {
       createdAt: Date.now(),

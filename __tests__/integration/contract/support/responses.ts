@@ -9,6 +9,7 @@ export const parseResponse = async <Schema extends z.ZodType>(
   status = 200,
 ) => {
   const body = await response.json();
+  // `body` is included so that a wrong status prints the server's error.
   expect({ status: response.status, body }).toEqual({ status, body });
   const parsedBody = schema.parse(body);
   expect(body).toEqual(parsedBody);
