@@ -43,6 +43,8 @@ const saveStableScreenshot = async (page: Page, filePath: string) => {
 const findSeriousViolations = async (page: Page) => {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // The preview has no frames, so axe needs no extra page to merge results.
+    .setLegacyMode()
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

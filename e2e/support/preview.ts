@@ -8,7 +8,8 @@ const configFile = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mts');
 
 export const buildPreview = async () => {
   const vite = await import('vite');
-  await vite.build({ configFile, logLevel: 'error' });
+  // Not minified, so that the stack trace of a page error has function names.
+  await vite.build({ configFile, logLevel: 'error', build: { minify: false } });
 };
 
 /** Serves the built preview on a free port, with `/api` proxied to `apiUrl`. */
