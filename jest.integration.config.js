@@ -8,7 +8,6 @@ module.exports = {
   testPathIgnorePatterns: [],
   globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.ts`,
   globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.ts`,
-  setupFiles: [...appConfig.setupFiles, `${SUPPORT_DIRECTORY}/webSocket.ts`],
   moduleNameMapper: {
     ...appConfig.moduleNameMapper,
     // React Native's export conditions would select the browser build.
