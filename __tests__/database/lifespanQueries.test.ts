@@ -34,12 +34,13 @@ afterEach(() => subscription.unsubscribe());
 
 const observeJournal = async (
   retiredReeds: ReturnType<typeof buildRetiredReed>[],
+  maxSampleCount = Infinity,
 ) => {
   const database = await createTestDatabase({
     reeds: [activeReed, ...retiredReeds.map(({ reed }) => reed)],
     sessions: retiredReeds.map(({ session }) => session),
   });
-  const lifespans = observeLifespans(database, [key]).pipe(
+  const lifespans = observeLifespans(database, [key], maxSampleCount).pipe(
     shareReplay({ refCount: true }),
   );
   subscription = lifespans.subscribe();
@@ -61,6 +62,15 @@ describe('observeLifespans', () => {
     ]);
 
     expect(await waitForEmission(0)).toEqual({ hours: 12, sampleCount: 3 });
+  });
+
+  it('keeps the latest retirements within maxSampleCount', async () => {
+    const { waitForEmission } = await observeJournal(
+      [buildRetiredReed(10), buildRetiredReed(20, { retiredOn: '2027-01-06' })],
+      1,
+    );
+
+    expect(await waitForEmission(0)).toEqual({ hours: 20, sampleCount: 1 });
   });
 
   it('recalculates for a session of a retired reed, not one in rotation', async () => {

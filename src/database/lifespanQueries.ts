@@ -37,8 +37,14 @@ type SampleIdsByKey = Record<string, string[]>;
 const fetchSampleIds = async (
   database: Database,
   lifespanKeys: string[],
+  maxSampleCount: number,
 ): Promise<SampleIdsByKey> => {
-  const retiredReeds = await fetchRecords(database, 'reeds', IS_RETIRED);
+  const retiredReeds = await fetchRecords(
+    database,
+    'reeds',
+    IS_RETIRED,
+    Q.sortBy('retired_on', Q.desc),
+  );
   const samplesByKey = groupBy(
     retiredReeds.filter(isLifespanSample),
     getLifespanKey,
@@ -46,7 +52,10 @@ const fetchSampleIds = async (
   return Object.fromEntries(
     lifespanKeys.map(key => [
       key,
-      (samplesByKey[key] ?? []).map(reed => reed.id).sort(),
+      (samplesByKey[key] ?? [])
+        .slice(0, maxSampleCount)
+        .map(reed => reed.id)
+        .sort(),
     ]),
   );
 };
@@ -92,17 +101,18 @@ const observeSampleSessions = (
 };
 
 /**
- * Emits the median lifespan for each of `lifespanKeys`. That reads the sessions
- * of every comparable retired reed, so it repeats only when those reeds or
- * their sessions change, never for a session on a reed in rotation.
+ * Emits, for each of `lifespanKeys`, the median lifespan of the last
+ * `maxSampleCount` comparable reeds to retire. It recalculates only when those
+ * reeds or their sessions change, never for a session on a reed in rotation.
  */
 export const observeLifespans = (
   database: Database,
   lifespanKeys: string[],
+  maxSampleCount: number,
 ): Observable<LifespansByKey> =>
   database.withChangesForTables(['reeds']).pipe(
     debounceTime(CALCULATION_DELAY_MS),
-    switchMap(() => fetchSampleIds(database, lifespanKeys)),
+    switchMap(() => fetchSampleIds(database, lifespanKeys, maxSampleCount)),
     distinctUntilChanged<SampleIdsByKey>(isEqual),
     switchMap(sampleIdsByKey =>
       observeSampleSessions(database, sampleIdsByKey).pipe(

@@ -20,7 +20,10 @@ const KEY_SEPARATOR = '\n';
 export type LifespanLookup = (reed: ReedRecord) => ExpectedLifespan | null;
 
 /** The lookup covers `reeds`, and returns null until their history is read. */
-export const useExpectedLifespans = (reeds: ReedRecord[]): LifespanLookup => {
+export const useExpectedLifespans = (
+  reeds: ReedRecord[],
+  maxSampleCount: number = Infinity,
+): LifespanLookup => {
   const { database } = useRuntime();
   const retireMaxHours = useAppSelector(state => state.settings.retireMaxHours);
   const [medians, setMedians] = useState<LifespansByKey | null>(null);
@@ -28,15 +31,19 @@ export const useExpectedLifespans = (reeds: ReedRecord[]): LifespanLookup => {
   const joinedKeys = uniq(reeds.map(getLifespanKey)).sort().join(KEY_SEPARATOR);
 
   useEffect(() => {
+    if (joinedKeys === '') {
+      return;
+    }
     const subscription = observeLifespans(
       database,
       joinedKeys.split(KEY_SEPARATOR),
+      maxSampleCount,
     ).subscribe({
       next: setMedians,
       error: error => logError('Lifespan query failed', error),
     });
     return () => subscription.unsubscribe();
-  }, [database, joinedKeys]);
+  }, [database, joinedKeys, maxSampleCount]);
 
   return useCallback(
     reed =>
