@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import type { TabParamList } from '@/types/navigation';
+import { CompareScreen } from '@screens/Compare/CompareScreen';
 import { ReedsScreen } from '@screens/Reeds/ReedsScreen';
 import { SettingsScreen } from '@screens/Settings/SettingsScreen';
 
@@ -20,6 +21,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 export const TabNavigator = (): ReactElement => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="Reeds" component={ReedsScreen} />
+    <Tab.Screen name="Compare" component={CompareScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );
