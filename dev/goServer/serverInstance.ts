@@ -47,6 +47,7 @@ export const createServerInstance = async (
     currentChild = child;
     child.stdout.on('data', chunk => (log += chunk));
     child.stderr.on('data', chunk => (log += chunk));
+    child.on('close', (code, signal) => (log += `Exited: ${signal ?? code}\n`));
     await once(child, 'spawn');
 
     await waitUntil(`the server at ${url}`, () => {
