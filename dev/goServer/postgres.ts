@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { env } from 'node:process';
 
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
@@ -20,8 +21,7 @@ const getLocalDatabaseUrl = (): string => {
 };
 
 export const getDevelopmentDatabaseUrl = (): string => {
-  const { DATABASE_URL } = process.env;
-  return DATABASE_URL || getLocalDatabaseUrl();
+  return env.DATABASE_URL || getLocalDatabaseUrl();
 };
 
 /** The URL of another database on the development database's server. */

@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { env } from 'node:process';
 
 import which from 'which';
 
@@ -15,9 +16,8 @@ const describeError = (error: CodedError): string | undefined =>
   error.message || error.code;
 
 const getPostgresRemedy = ({ code }: CodedError): string => {
-  const { DATABASE_URL } = process.env;
   const { username } = userInfo();
-  if (DATABASE_URL) {
+  if (env.DATABASE_URL) {
     return 'Start it, or correct DATABASE_URL';
   }
   switch (code) {

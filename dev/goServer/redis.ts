@@ -1,12 +1,12 @@
 import { once } from 'node:events';
+import { env } from 'node:process';
 
 import { Redis } from 'ioredis';
 
 const ASYNQ_QUEUES_KEY = 'asynq:queues';
 
 export const getRedisUrl = (): string => {
-  const { REDIS_URL } = process.env;
-  return REDIS_URL || 'redis://127.0.0.1:6379';
+  return env.REDIS_URL || 'redis://127.0.0.1:6379';
 };
 
 /** Rejects on the first connection error, without reconnecting. */

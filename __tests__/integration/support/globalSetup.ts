@@ -1,3 +1,5 @@
+import { env } from 'node:process';
+
 import {
   startTestServer,
   type TestServer,
@@ -11,7 +13,5 @@ declare global {
 export default async function startSharedServer() {
   const server = await startTestServer();
   globalThis.sharedTestServer = server;
-  Object.assign(process.env, {
-    SHARED_SERVER_CONFIGURATION: JSON.stringify(server.configuration),
-  });
+  env.SHARED_SERVER_CONFIGURATION = JSON.stringify(server.configuration);
 }
