@@ -8,7 +8,6 @@ import type { RecordSet } from '@domain/records';
 import { createRuntime } from '@services/runtime';
 
 import type { ServerHandle } from '../../dev/apiClient';
-import '../integration/support/webSocket';
 
 import { createSqliteFactory, insertRecords } from './database';
 import { createTestServices } from './services';
@@ -16,11 +15,6 @@ import { createTestServices } from './services';
 type TestServices = ReturnType<typeof createTestServices>;
 
 const cleanups: (() => unknown)[] = [];
-
-beforeEach(() => {
-  // These tests cause failures on purpose, and the app logs each one.
-  jest.spyOn(console, 'warn').mockImplementation();
-});
 
 afterEach(async () => {
   for (const cleanup of cleanups.splice(0).reverse()) {

@@ -1,3 +1,6 @@
+import { sendRequest as sendApiRequest } from '@api/sendRequest';
+import { createSyncApi } from '@api/syncApi';
+
 const sendRealRequest = globalThis.fetch;
 
 type Interceptor = (
@@ -49,3 +52,7 @@ export const recordRequests = (path: string) => {
       .map(([url]) => String(url))
       .filter(url => url.includes(path));
 };
+
+/** The app's sync client with a fixed `token`, for use without a runtime. */
+export const createTestSyncApi = (apiUrl: string, token: string) =>
+  createSyncApi(request => sendApiRequest(apiUrl, { ...request, token }));

@@ -6,8 +6,7 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { hasErrorCode } from '@api/errors';
-import { sendRequest } from '@api/sendRequest';
-import { createSyncApi, type SyncApi } from '@api/syncApi';
+import type { SyncApi } from '@api/syncApi';
 import { fetchRecordsIncludingDeleted } from '@database/queries';
 import { fetchUnsyncedRecords } from '@database/unsyncedRecords';
 import type { ReedRecord, Session } from '@domain/records';
@@ -15,7 +14,11 @@ import { syncJournal } from '@services/sync/syncJournal';
 
 import { createSignedInClient } from '../../../dev/apiClient';
 import { createTestDatabase, insertRecords } from '../../support/database';
-import { dropResponse, interceptRequests } from '../../support/network';
+import {
+  createTestSyncApi,
+  dropResponse,
+  interceptRequests,
+} from '../../support/network';
 import { buildReedRecord, buildSession } from '../../support/records';
 import { getSharedServer } from '../support/sharedServer';
 
@@ -139,9 +142,7 @@ it('three devices end with the latest version of every record', async () => {
     fc.array(stepArbitrary, { maxLength: 30, size: 'max' }),
     async steps => {
       const { token } = await createSignedInClient(server);
-      const api = createSyncApi(request =>
-        sendRequest(server.url, { ...request, token }),
-      );
+      const api = createTestSyncApi(server.url, token);
       const databases = await Promise.all(
         range(DEVICE_COUNT).map(() => createTestDatabase()),
       );

@@ -12,6 +12,7 @@ import {
   syncStarted,
 } from '@store/backupSlice';
 import type { RootState } from '@store/store';
+import { createTaskQueue } from '@utils/createTaskQueue';
 import { logError } from '@utils/logError';
 
 import type { CoreRuntime } from '../runtime';
@@ -48,16 +49,10 @@ export const createSyncService = (
   api: SyncApi,
 ): SyncService => {
   const syncNowHandlers = new Set<SyncNowHandler>();
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let queuedSync: Promise<void> | null = null;
   let abortController = new AbortController();
   let suspensionCount = 0;
-
-  const enqueueTask = <T>(task: () => Promise<T>): Promise<T> => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  };
 
   const suspendSync = (): void => {
     suspensionCount += 1;

@@ -1,0 +1,209 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { lastValueFrom, Subject } from 'rxjs';
+
+import {
+  createFakeServer,
+  type FakeServer,
+} from '../../dev/fakeServer/createFakeServer';
+import { insertRecords } from '../support/database';
+import {
+  createSyncedDevice,
+  fetchReedLabels,
+  setConnected,
+  syncDevices,
+  type Device,
+} from '../support/device';
+import {
+  buildRecording,
+  buildReedRecord,
+  buildSession,
+} from '../support/records';
+import { pressButton, renderApp, renderScreens } from '../support/renderApp';
+
+const EMAIL = 'player@example.com';
+const reed = buildReedRecord({ label: 'Synced' });
+
+let server: FakeServer;
+let device: Device;
+
+beforeEach(async () => {
+  server = await createFakeServer();
+  device = await createSyncedDevice(server, EMAIL, { reeds: [reed] });
+});
+
+afterEach(() => server.close());
+
+const renderSettings = () => renderScreens(device, { tab: 'Settings' });
+
+const findWelcome = () =>
+  screen.findByRole('button', { name: 'Sign in with email' });
+
+const recordSessionOffline = async () => {
+  const session = buildSession({ reedId: reed.id });
+  setConnected(device, false);
+  await device.sync.requestSync();
+  await insertRecords(device.database, {
+    sessions: [session],
+    recordings: [buildRecording({ reedId: reed.id, sessionId: session.id })],
+  });
+};
+
+describe('backup status', () => {
+  it('says when there is no account', async () => {
+    await renderApp({ tab: 'Settings' });
+
+    expect(await screen.findByText('Not backed up')).toBeOnTheScreen();
+  });
+
+  it('says when the last backup was', async () => {
+    device.dispose();
+    await device.sync.requestSync();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 3_600_000);
+
+    await renderSettings();
+
+    expect(await screen.findByText('2 hours ago')).toBeOnTheScreen();
+  });
+
+  it('counts what waits while offline', async () => {
+    await recordSessionOffline();
+
+    await renderSettings();
+
+    expect(
+      await screen.findByText('2 changes and 1 recording waiting'),
+    ).toBeOnTheScreen();
+  });
+
+  it('recovers from a failure with "Sync now"', async () => {
+    server.setFault({ status: 500 });
+    await syncDevices(device);
+    await renderSettings();
+    await screen.findByText('Backup failed');
+    server.clearFault();
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByText('Backed up')).toBeOnTheScreen();
+  });
+
+  it('reports a rejected record', async () => {
+    await insertRecords(device.database, {
+      reeds: [buildReedRecord({ label: '' })],
+    });
+
+    await renderSettings();
+
+    expect(
+      await screen.findByText('1 change couldn’t be backed up'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks for sign-in when the server ends the session', async () => {
+    await renderSettings();
+
+    server.endAuthSessions();
+
+    expect(await screen.findByText('Sign-in needed')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  const startSignOut = async () => {
+    await renderSettings();
+    await pressButton(/^Sign out/);
+    await pressButton('Back up and sign out');
+  };
+
+  it('backs up waiting changes, then shows Welcome', async () => {
+    server.setFault({ status: 500 });
+    await insertRecords(device.database, {
+      reeds: [buildReedRecord({ label: 'Waiting' })],
+    });
+    await syncDevices(device);
+    server.clearFault();
+
+    await startSignOut();
+
+    expect(await findWelcome()).toBeOnTheScreen();
+    expect(
+      await fetchReedLabels(await createSyncedDevice(server, EMAIL)),
+    ).toEqual(['Synced', 'Waiting']);
+  });
+
+  it('says what would be lost', async () => {
+    await recordSessionOffline();
+
+    await startSignOut();
+
+    expect(
+      await screen.findByText(/lose 2 changes and 1 recording/),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the journal after "Stay signed in"', async () => {
+    await recordSessionOffline();
+    await startSignOut();
+
+    await pressButton('Stay signed in');
+
+    expect(await fetchReedLabels(device)).toEqual(['Synced']);
+  });
+
+  it('shows Welcome after "Sign out anyway"', async () => {
+    await recordSessionOffline();
+    await startSignOut();
+
+    await pressButton('Sign out anyway');
+
+    expect(await findWelcome()).toBeOnTheScreen();
+  });
+
+  it('can be cancelled while it backs up', async () => {
+    const upload = new Subject<void>();
+    device.sync.addSyncNowHandler(() =>
+      lastValueFrom(upload, { defaultValue: undefined }),
+    );
+    await startSignOut();
+
+    await pressButton('Cancel');
+    upload.complete();
+    await act(device.sync.syncNow);
+
+    expect(await fetchReedLabels(device)).toEqual(['Synced']);
+  });
+});
+
+describe('deleting the account', () => {
+  beforeEach(async () => {
+    await renderSettings();
+    await pressButton('Delete account');
+  });
+
+  const confirmDeletion = async () => {
+    await userEvent.press(await screen.findByRole('checkbox'));
+    await pressButton('Delete my account');
+  };
+
+  it('needs an acknowledgement', async () => {
+    expect(
+      await screen.findByRole('button', { name: 'Delete my account' }),
+    ).toBeDisabled();
+  });
+
+  it('shows Welcome once the server confirms', async () => {
+    await confirmDeletion();
+
+    expect(await findWelcome()).toBeOnTheScreen();
+  });
+
+  it('reports a failure', async () => {
+    server.setFault({ status: 503 });
+
+    await confirmDeletion();
+
+    expect(
+      await screen.findByText(/Couldn’t delete your account/),
+    ).toBeOnTheScreen();
+  });
+});
