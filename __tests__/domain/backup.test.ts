@@ -13,6 +13,7 @@ const BACKED_UP: BackupConditions = {
   isRestored: true,
   syncStatus: 'idle',
   rejectedCount: 0,
+  failedUploadCount: 0,
   pending,
 };
 
@@ -23,6 +24,7 @@ describe('getBackupStatus', () => {
     ['pending', { pending: { ...pending, changeCount: 1 } }],
     ['pending', { pending: { ...pending, recordingCount: 1 } }],
     ['rejected', { rejectedCount: 1, pending: { ...pending, changeCount: 1 } }],
+    ['uploadFailed', { failedUploadCount: 1 }],
     ['syncing', { syncStatus: 'running' }],
     ['restoring', { syncStatus: 'running', isRestored: false }],
     ['failed', { syncStatus: 'failed', isRestored: false }],

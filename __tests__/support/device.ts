@@ -1,54 +1,41 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { v4 as createUuid } from 'uuid';
 
 import { fetchRecords } from '@database/queries';
 import { fetchPendingBackup } from '@database/unsyncedRecords';
 import type { RecordSet } from '@domain/records';
-import { createRuntime } from '@services/runtime';
 
 import type { ServerHandle } from '../../dev/apiClient';
 
-import { createSqliteFactory, insertRecords } from './database';
+import { createSqliteFactory } from './database';
+import { createTestRuntime } from './runtime';
 import { createTestServices } from './services';
 
 type TestServices = ReturnType<typeof createTestServices>;
 
-const cleanups: (() => unknown)[] = [];
-
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) {
-    await cleanup();
-  }
+afterEach(() => {
   jest.spyOn(globalThis, 'fetch').mockRestore();
   jest.spyOn(Date, 'now').mockRestore();
 });
 
-const launchDevice = async (services: TestServices) => {
-  const runtime = await createRuntime(services);
-  cleanups.push(runtime.dispose);
-  return { ...runtime, services };
-};
+const launchDevice = async (services: TestServices, records?: RecordSet) => ({
+  ...(await createTestRuntime(services, records)),
+  services,
+});
 
 export type Device = Awaited<ReturnType<typeof launchDevice>>;
 
-/** A fresh install: the app's whole runtime on its own SQLite file. */
-export const createDevice = async (
-  server: ServerHandle,
-  records: RecordSet = {},
-) => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'reedwell-device-'));
-  cleanups.push(() => rmSync(directory, { recursive: true }));
-  const device = await launchDevice({
-    ...createTestServices(),
-    apiUrl: server.url,
-    createDatabaseAdapter: createSqliteFactory(
-      path.join(directory, 'journal.db'),
-    ),
-  });
-  await insertRecords(device.database, records);
-  return device;
-};
+/** A fresh install: the whole runtime, on a database that outlives it. */
+export const createDevice = (server: ServerHandle, records?: RecordSet) =>
+  launchDevice(
+    {
+      ...createTestServices(),
+      apiUrl: server.url,
+      createDatabaseAdapter: createSqliteFactory(
+        `file:${createUuid()}?mode=memory&cache=shared`,
+      ),
+    },
+    records,
+  );
 
 /** Launches the app again, with only what `device` had stored. */
 export const relaunchDevice = (device: Device) => {

@@ -14,6 +14,7 @@ export type BackupStatus =
   | 'syncing'
   | 'failed'
   | 'rejected'
+  | 'uploadFailed'
   | 'pending'
   | 'backedUp';
 
@@ -24,6 +25,7 @@ export type BackupConditions = {
   isRestored: boolean;
   syncStatus: 'idle' | 'running' | 'failed';
   rejectedCount: number;
+  failedUploadCount: number;
   pending: PendingBackup;
 };
 
@@ -51,6 +53,9 @@ export const getBackupStatus = (conditions: BackupConditions): BackupStatus => {
   }
   if (conditions.rejectedCount > 0) {
     return 'rejected';
+  }
+  if (conditions.failedUploadCount > 0) {
+    return 'uploadFailed';
   }
   return hasPendingUploads(conditions.pending) ? 'pending' : 'backedUp';
 };

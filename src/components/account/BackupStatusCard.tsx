@@ -35,6 +35,7 @@ const ICONS: Record<BackupStatus, { icon: LucideIcon; color: ColorName }> = {
   syncing: { icon: CloudSync, color: 'accent' },
   failed: { icon: CloudAlert, color: 'danger' },
   rejected: { icon: CloudAlert, color: 'danger' },
+  uploadFailed: { icon: CloudAlert, color: 'danger' },
   pending: { icon: CloudUpload, color: 'accent' },
   backedUp: { icon: CloudCheck, color: 'success' },
 };

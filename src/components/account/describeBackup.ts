@@ -14,7 +14,14 @@ const formatTimeSince = (timestamp: Timestamp, now: Timestamp): string =>
   now - timestamp < MINUTE_MS ? 'just now' : moment(timestamp).from(now);
 
 export const describeBackup = (
-  { status, pending, rejectedCount, lastSyncedAt }: BackupSummary,
+  {
+    status,
+    pending,
+    rejectedCount,
+    failedUploadCount,
+    isWifiRequired,
+    lastSyncedAt,
+  }: BackupSummary,
   now: Timestamp,
 ): { title: string; subtitle: string } => {
   const timeText =
@@ -48,8 +55,19 @@ export const describeBackup = (
         title: `${formatCount(rejectedCount, 'change')} couldn’t be backed up`,
         subtitle: 'Still saved on this phone',
       };
+    case 'uploadFailed':
+      return {
+        title: `${formatCount(failedUploadCount, 'recording')} couldn’t be backed up`,
+        subtitle: 'Still saved on this phone',
+      };
     case 'pending':
-      return { title: waitingText, subtitle: lastBackupText };
+      return {
+        title: waitingText,
+        subtitle:
+          isWifiRequired && pending.recordingCount > 0
+            ? 'Recordings upload on Wi-Fi'
+            : lastBackupText,
+      };
     case 'backedUp':
       return { title: 'Backed up', subtitle: upperFirst(timeText) };
   }

@@ -9,11 +9,15 @@ import {
 import { TABLE_NAMES, type Timestamp } from '@domain/records';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useLiveQuery, type QueryState } from '@hooks/useLiveQuery';
+import { selectFailedUploadCount } from '@store/mediaSlice';
+import { selectUploadBlocker } from '@store/uploadSelectors';
 
 export type BackupSummary = {
   status: BackupStatus;
   pending: PendingBackup;
   rejectedCount: number;
+  failedUploadCount: number;
+  isWifiRequired: boolean;
   lastSyncedAt: Timestamp | null;
 };
 
@@ -21,6 +25,8 @@ export const useBackupSummary = (): QueryState<BackupSummary> => {
   const { owner, profile } = useAppSelector(state => state.account);
   const backup = useAppSelector(state => state.backup);
   const isConnected = useAppSelector(state => state.connection.isConnected);
+  const failedUploadCount = useAppSelector(selectFailedUploadCount);
+  const uploadBlocker = useAppSelector(selectUploadBlocker);
   const query = useLiveQuery(TABLE_NAMES, fetchPendingBackup, {
     isEnabled: useIsFocused(),
   });
@@ -33,6 +39,8 @@ export const useBackupSummary = (): QueryState<BackupSummary> => {
     hasOwner: owner !== null,
     isSignedIn: profile !== null,
     isConnected,
+    isWifiRequired: uploadBlocker === 'wifiRequired',
+    failedUploadCount,
     pending: query.data,
   };
   return {

@@ -14,18 +14,19 @@ const SIGN_IN_ROUTES: string[] = ['SignInEmail', 'SignInCode'];
 /** A restore that takes longer gets its own screen. */
 const RESTORE_SCREEN_DELAY_MS = 700;
 
+const EXPORT_ADVICE = 'To keep a copy, export it from Settings first.';
+
 const describeConflict = (
   { owner, pending }: OwnerConflict,
   email: string,
 ): string => {
-  const ownerText =
-    owner.email === email
-      ? 'an earlier account that no longer exists'
-      : owner.email;
-  const lossText = isFullyBackedUp(pending)
-    ? ''
-    : ` You would lose ${describePendingBackup(pending)}.`;
-  return `The journal on this phone belongs to ${ownerText}. Signing in as ${email} removes it from this phone.${lossText} To keep a copy, export it from Settings first.`;
+  if (owner.email === email) {
+    return `The journal on this phone belongs to an earlier account that no longer exists, so it has no backup. Signing in removes it. ${EXPORT_ADVICE}`;
+  }
+  const removalText = `The journal on this phone belongs to ${owner.email}. Signing in as ${email} removes it from this phone.`;
+  return isFullyBackedUp(pending)
+    ? `${removalText} ${EXPORT_ADVICE}`
+    : `${removalText} Its backup is missing ${describePendingBackup(pending)}. ${EXPORT_ADVICE}`;
 };
 
 /** Returns a function that verifies a code, then leaves the sign-in screens. */
