@@ -7,6 +7,7 @@ import {
 
 import type { TabParamList } from '@/types/navigation';
 import { CompareScreen } from '@screens/Compare/CompareScreen';
+import { JournalScreen } from '@screens/Journal/JournalScreen';
 import { ReedsScreen } from '@screens/Reeds/ReedsScreen';
 import { SettingsScreen } from '@screens/Settings/SettingsScreen';
 
@@ -21,6 +22,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 export const TabNavigator = (): ReactElement => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="Reeds" component={ReedsScreen} />
+    <Tab.Screen name="Journal" component={JournalScreen} />
     <Tab.Screen name="Compare" component={CompareScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
