@@ -12,7 +12,8 @@ export const FloatingButton = ({
   icon,
   label,
   onPress,
-}: Required<ButtonAction>): ReactElement => {
+  isDisabled,
+}: Required<ButtonAction> & { isDisabled?: boolean }): ReactElement => {
   const styles = useThemedStyles(createStyles);
 
   return (

@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -32,9 +33,11 @@ export const RuntimeProvider = ({
 }: PropsWithChildren<{ runtime: Runtime }>): ReactElement => (
   <RuntimeContext value={runtime}>
     <StoreProvider store={runtime.store}>
-      <SettingsThemeProvider>
-        <OverlayProvider>{children}</OverlayProvider>
-      </SettingsThemeProvider>
+      <QueryClientProvider client={runtime.community.queryClient}>
+        <SettingsThemeProvider>
+          <OverlayProvider>{children}</OverlayProvider>
+        </SettingsThemeProvider>
+      </QueryClientProvider>
     </StoreProvider>
   </RuntimeContext>
 );

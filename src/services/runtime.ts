@@ -6,6 +6,10 @@ import { createAppStore, type AppStore } from '@store/store';
 
 import { createAlertService, type AlertService } from './alerts/alertService';
 import { startAudioServices, type AudioServices } from './audio/audioServices';
+import {
+  createCommunityService,
+  type CommunityService,
+} from './community/communityService';
 import { mirrorRunningSession, mirrorSettings } from './databaseMirror';
 import { persistPreferences } from './preferenceStorage';
 import { assertSchemaVersion } from './schemaVersionGuard';
@@ -23,6 +27,7 @@ export type Runtime = CoreRuntime &
   ServerServices & {
     alerts: AlertService;
     audio: AudioServices;
+    community: CommunityService;
     /** Stops all background work. */
     dispose: () => void;
   };
@@ -46,14 +51,21 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
   ];
   const alerts = createAlertService(core);
   const audio = await startAudioServices(core, server);
+  const community = await createCommunityService(core, server);
   await loadAccount();
-  subscriptions.push(alerts.dispose, audio.dispose, startAutomaticSync());
+  subscriptions.push(
+    alerts.dispose,
+    audio.dispose,
+    community.dispose,
+    startAutomaticSync(),
+  );
 
   return {
     ...core,
     ...server,
     alerts,
     audio,
+    community,
     dispose: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };
 };

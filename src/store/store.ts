@@ -5,6 +5,7 @@ import { backupSlice } from './backupSlice';
 import { connectionSlice } from './connectionSlice';
 import { mediaSlice } from './mediaSlice';
 import { notificationPermissionSlice } from './notificationPermissionSlice';
+import { postDraftsSlice } from './postDraftsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordingSlice } from './recordingSlice';
 import { runningSessionSlice } from './runningSessionSlice';
@@ -16,6 +17,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   mediaSlice,
   notificationPermissionSlice,
+  postDraftsSlice,
   preferencesSlice,
   recordingSlice,
   runningSessionSlice,
