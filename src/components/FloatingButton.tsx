@@ -19,6 +19,7 @@ export const FloatingButton = ({
   return (
     <PressableOpacity
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.button}
     >
