@@ -83,7 +83,7 @@ export const RetireRulesScreen = ({
           }
         />
         <ListRow
-          title="Latest ratings to average"
+          title="Recent ratings"
           trailing={
             <Stepper
               label="number of ratings"

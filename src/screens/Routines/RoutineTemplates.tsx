@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { extent } from 'd3-array';
+import uniq from 'lodash/uniq';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { IconCircle } from '@components/IconCircle';
@@ -7,10 +9,16 @@ import { ListGroup } from '@components/ListGroup';
 import { ListRow } from '@components/ListRow';
 import { SectionHeader } from '@components/SectionHeader';
 import { createRecord } from '@database/writes';
-import type { RecordFields, Routine } from '@domain/records';
+import type { RecordFields, Routine, RoutineStep } from '@domain/records';
 import { ROUTINE_TEMPLATES } from '@domain/routineTemplates';
 import { useAction } from '@hooks/useAction';
 import { useRuntime } from '@hooks/useRuntime';
+
+/** `5 days · 5 to 20 min a day` */
+const formatDailyMinutes = (steps: RoutineStep[]): string => {
+  const minuteRange = uniq(extent(steps, step => step.minutes)).join(' to ');
+  return `${steps.length} days · ${minuteRange} min a day`;
+};
 
 type RoutineTemplatesProps = { existingNames: string[] };
 
@@ -37,7 +45,7 @@ export const RoutineTemplates = ({
           <ListRow
             key={template.name}
             title={template.name}
-            subtitle={`${template.steps.map(step => step.minutes).join(', ')} min`}
+            subtitle={formatDailyMinutes(template.steps)}
             value={<IconCircle icon={Plus} variant="soft" size={36} />}
             onPress={() => addTemplate.run(template)}
           />
