@@ -1,0 +1,4 @@
+import { useAppSelector } from './useAppSelector';
+
+export const useIsOffline = (): boolean =>
+  useAppSelector(state => !state.connection.isConnected);
