@@ -12,9 +12,11 @@ import { useAppSelector } from '@hooks/useAppSelector';
 import { useReduceMotion } from '@hooks/useReduceMotion';
 import { AdjustmentEditorScreen } from '@screens/AdjustmentEditor/AdjustmentEditorScreen';
 import { AlertsScreen } from '@screens/AlertsScreen';
+import { BlockedAuthorsScreen } from '@screens/BlockedAuthorsScreen';
 import { RecordingsScreen } from '@screens/Recordings/RecordingsScreen';
 import { ReedDetailScreen } from '@screens/ReedDetail/ReedDetailScreen';
 import { ReedEditorScreen } from '@screens/ReedEditor/ReedEditorScreen';
+import { ReportsScreen } from '@screens/Reports/ReportsScreen';
 import { RetireRulesScreen } from '@screens/RetireRulesScreen';
 import { RoutineEditorScreen } from '@screens/RoutineEditor/RoutineEditorScreen';
 import { RoutinesScreen } from '@screens/Routines/RoutinesScreen';
@@ -24,6 +26,8 @@ import { SetupScreen } from '@screens/Setup/SetupScreen';
 import { RestoreScreen } from '@screens/SignIn/RestoreScreen';
 import { SignInCodeScreen } from '@screens/SignIn/SignInCodeScreen';
 import { SignInEmailScreen } from '@screens/SignIn/SignInEmailScreen';
+import { ThreadScreen } from '@screens/Thread/ThreadScreen';
+import { ThreadComposerScreen } from '@screens/ThreadComposer/ThreadComposerScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
 import { WrapUpScreen } from '@screens/WrapUp/WrapUpScreen';
 
@@ -69,6 +73,12 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
             <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="RetireRules" component={RetireRulesScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="Thread" component={ThreadScreen} />
+            <Stack.Screen name="Reports" component={ReportsScreen} />
+            <Stack.Screen
+              name="BlockedAuthors"
+              component={BlockedAuthorsScreen}
+            />
             {/* Cards, not native modals, which would cover the app's toasts. */}
             <Stack.Group
               screenOptions={{
@@ -85,6 +95,10 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
               <Stack.Screen
                 name="SessionEditor"
                 component={SessionEditorScreen}
+              />
+              <Stack.Screen
+                name="ThreadComposer"
+                component={ThreadComposerScreen}
               />
             </Stack.Group>
           </>

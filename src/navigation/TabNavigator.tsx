@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import type { TabParamList } from '@/types/navigation';
+import { CommunityScreen } from '@screens/Community/CommunityScreen';
 import { CompareScreen } from '@screens/Compare/CompareScreen';
 import { JournalScreen } from '@screens/Journal/JournalScreen';
 import { ReedsScreen } from '@screens/Reeds/ReedsScreen';
@@ -24,6 +25,7 @@ export const TabNavigator = (): ReactElement => (
     <Tab.Screen name="Reeds" component={ReedsScreen} />
     <Tab.Screen name="Journal" component={JournalScreen} />
     <Tab.Screen name="Compare" component={CompareScreen} />
+    <Tab.Screen name="Community" component={CommunityScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BackupStatusCard } from '@components/account/BackupStatusCard';
+import { CommunitySettingsSection } from '@components/community/CommunitySettingsSection';
 import { Screen } from '@components/Screen';
 
 import { AccountSection } from './AccountSection';
@@ -12,6 +13,7 @@ export const SettingsScreen = (): ReactElement => (
     <BackupStatusCard />
     <AppearanceSection />
     <PlayingSection />
+    <CommunitySettingsSection />
     <AccountSection />
   </Screen>
 );
