@@ -1,5 +1,6 @@
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
+  '@exodus/bytes',
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
