@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { fetchRecords } from '@database/queries';
 import { fetchPendingBackup } from '@database/unsyncedRecords';
 import type { RecordSet } from '@domain/records';
+import { preferencesChanged } from '@store/preferencesSlice';
 
 import type { ServerHandle } from '../../dev/apiClient';
 
@@ -65,6 +66,7 @@ export const createSyncedDevice = async (
 ) => {
   const device = await createDevice(server, records);
   await signIn(device, server, email);
+  device.store.dispatch(preferencesChanged({ hasCompletedWelcome: true }));
   await device.sync.requestSync();
   return device;
 };
