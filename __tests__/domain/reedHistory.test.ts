@@ -4,8 +4,10 @@ import { calculateSetupStatistics } from '@domain/setupStatistics';
 
 import {
   buildAdjustment,
+  buildBreakInSession,
   buildHydratedReed,
   buildRatedSessions,
+  buildRoutine,
 } from '../support/records';
 
 describe('buildReedHistory', () => {
@@ -16,7 +18,9 @@ describe('buildReedHistory', () => {
       adjustedAt: sessions[1].startedAt - 1,
     });
 
-    const actual = buildReedHistory(reed, [adjustment]).map(event => event.id);
+    const actual = buildReedHistory(reed, [adjustment], null).map(
+      event => event.id,
+    );
 
     expect(actual).toEqual([
       'retired',
@@ -25,6 +29,24 @@ describe('buildReedHistory', () => {
       sessions[0].id,
       'opened',
     ]);
+  });
+
+  it.each([
+    [['2027-01-04'], ['session', 'opened']],
+    [
+      ['2027-01-04', '2027-01-05'],
+      ['breakInCompleted', 'session', 'session', 'opened'],
+    ],
+  ])('after steps of a two-step routine on %j holds %j', (dates, expected) => {
+    const routine = buildRoutine();
+    const sessions = dates.map(date =>
+      buildBreakInSession(routine, { startedAt: Date.parse(date) }),
+    );
+    const reed = buildHydratedReed({}, { routine, sessions });
+
+    expect(
+      buildReedHistory(reed, [], routine).map(event => event.type),
+    ).toEqual(expected);
   });
 });
 

@@ -31,6 +31,10 @@ test('first reed', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Label' })
     .fill('Wednesday wind band spare reed');
+  await clickButton(page, 'Use brand Vandoren');
+  await clickButton(page, 'Use cut Traditional');
+  await captureScreen(page, 'reed-editor-suggestions');
+
   await clickButton(page, 'Save reed');
   await expect(page.getByRole('heading', { name: 'Ratings' })).toBeVisible();
   await captureScreen(page, 'reed-detail-new');
@@ -59,6 +63,10 @@ test('Reeds', async ({ page }) => {
   await captureScreen(page, 'reeds-retire');
   await clickButton(page, 'Close sheet');
 
+  await clickButton(page, /^Retired, /);
+  await getReedRow(page, 'Autumn #1').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reeds-retired');
+
   await clickButton(page, 'Search');
   await page.getByRole('searchbox').fill('Autumn');
   await captureScreen(page, 'reeds-search');
@@ -68,6 +76,12 @@ test('Reeds', async ({ page }) => {
 
   await chooseOption(page, 'Oboe');
   await captureScreen(page, 'reeds-no-match');
+
+  await clickButton(page, 'Clear filters');
+  await clickButton(page, 'Mouthpiece');
+  await chooseOption(page, 'Otto Link 7');
+  await expect(getReedRow(page, 'Java #1')).toBeVisible();
+  await captureScreen(page, 'reeds-filtered');
 });
 
 test('Reed Detail', async ({ page }) => {
@@ -76,7 +90,7 @@ test('Reed Detail', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Life left' })).toBeVisible();
   await captureScreen(page, 'reed-detail');
 
-  for (const tab of ['Setups', 'Notes', 'History']) {
+  for (const tab of ['Setups', 'Recordings', 'Notes', 'History']) {
     await openDetailTab(page, tab);
     await captureScreen(page, `reed-detail-${tab.toLowerCase()}`);
   }

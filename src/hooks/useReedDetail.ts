@@ -8,8 +8,9 @@ import {
   fetchEquipment,
   type Equipment,
 } from '@database/equipment';
+import { findRecord } from '@database/queries';
 import { findReed, REED_TABLES } from '@database/reedQueries';
-import type { Adjustment, TableName } from '@domain/records';
+import type { Adjustment, Routine, TableName } from '@domain/records';
 import type { Reed } from '@domain/reed';
 import { useLiveQuery, type QueryState } from './useLiveQuery';
 
@@ -21,6 +22,7 @@ const TABLES: TableName[] = [
 
 export type ReedDetail = {
   reed: Reed;
+  routine: Routine | null;
   adjustments: Adjustment[];
   equipment: Equipment;
 };
@@ -34,7 +36,10 @@ const findReedDetail = async (
     fetchAdjustments(database, reedId),
     fetchEquipment(database),
   ]);
-  return reed && { reed, adjustments, equipment };
+  const routine = reed?.routineId
+    ? await findRecord(database, 'routines', reed.routineId)
+    : null;
+  return reed && { reed, routine, adjustments, equipment };
 };
 
 /** The data is null once the reed is deleted, here or on another device. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 
 import { IconCircle } from '@components/IconCircle';
@@ -49,6 +50,17 @@ export const HistoryRow = ({
           adjustment={event.adjustment}
           effect={event.effect}
           today={today}
+        />
+      );
+    case 'breakInCompleted':
+      return (
+        <ListRow
+          leading={<IconCircle icon={CircleCheck} variant="soft" />}
+          title="Broken in"
+          subtitle={joinDetails(
+            formatDay(event.lastSession.localDate, today),
+            event.routine.name,
+          )}
         />
       );
     case 'retired':

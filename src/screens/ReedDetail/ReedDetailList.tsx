@@ -28,18 +28,28 @@ const TAB_OPTIONS = [
 
 type Tab = (typeof TAB_OPTIONS)[number]['value'];
 
+type ReedDetailListProps = {
+  detail: ReedDetail;
+  onScroll: (offset: number) => void;
+};
+
 /** One list holds the whole screen, so that the history is virtualised. */
-export const ReedDetailList = (detail: ReedDetail): ReactElement => {
-  const { reed, adjustments, equipment } = detail;
+export const ReedDetailList = ({
+  detail,
+  onScroll,
+}: ReedDetailListProps): ReactElement => {
+  const { reed, routine, adjustments, equipment } = detail;
   const styles = useThemedStyles(createStyles);
   const today = useToday();
   const historyActions = useHistoryActions(reed.id);
   const [tab, setTab] = useState<Tab>('history');
-  const events = tab === 'history' ? buildReedHistory(reed, adjustments) : [];
+  const events =
+    tab === 'history' ? buildReedHistory(reed, adjustments, routine) : [];
 
   return (
     <ScreenList
       data={events}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       keyExtractor={event => event.id}
       getItemType={event => event.type}
       renderItem={({ item, index }) => (

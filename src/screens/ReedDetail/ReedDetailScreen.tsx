@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/types/navigation';
 import { QueryContent } from '@components/QueryContent';
@@ -10,15 +10,20 @@ import { ReedDetailList } from './ReedDetailList';
 import { ReedHeaderActions } from './ReedHeaderActions';
 import { useReedDetail } from '@hooks/useReedDetail';
 
+/** The scroll offset, in dp, past which the header takes over the label. */
+const HEADER_TITLE_OFFSET = 36;
+
 export const ReedDetailScreen = ({
   navigation,
   route,
 }: RootScreenProps<'ReedDetail'>): ReactElement => {
   const query = useReedDetail(route.params.reedId);
+  const [isScrolled, setIsScrolled] = useState(false);
   const reed = query.status === 'ready' ? query.data?.reed : undefined;
 
   return (
     <Screen
+      title={isScrolled ? reed?.label : undefined}
       body={reed ? 'list' : 'scroll'}
       actions={reed && <ReedHeaderActions reed={reed} />}
       footer={reed && <ReedDetailFooter reed={reed} />}
@@ -26,7 +31,14 @@ export const ReedDetailScreen = ({
     >
       <QueryContent query={query} errorTitle="This reed didn’t load">
         {detail =>
-          detail ? <ReedDetailList {...detail} /> : <DeletedReedState />
+          detail ? (
+            <ReedDetailList
+              detail={detail}
+              onScroll={offset => setIsScrolled(offset > HEADER_TITLE_OFFSET)}
+            />
+          ) : (
+            <DeletedReedState />
+          )
         }
       </QueryContent>
     </Screen>

@@ -90,6 +90,8 @@ const createStyles = ({ spacing }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.md,
+      rowGap: spacing.xs,
+      marginBottom: 2,
     },
     title: { flexShrink: 1 },
   });

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { Theme } from '@/theme/theme';
 import { Chip } from '@components/Chip';
 import { FormTextField } from '@components/FormTextField';
+import { INPUT_PADDING } from '@components/inputStyles';
+import { ChipScroller } from '@components/reed/ChipScroller';
 import { Typography } from '@components/Typography';
 import type { ReedRecord } from '@domain/records';
 import type { ReedFormValues } from '@domain/reedForm';
@@ -17,10 +19,16 @@ import { FieldColumn, FieldRow } from './FieldRow';
 type MakeField = { name: MakeFieldName; label: string; minWidth: number };
 
 const FIELDS: MakeField[] = [
-  { name: 'brand', label: 'Brand', minWidth: 116 },
-  { name: 'cut', label: 'Cut', minWidth: 104 },
-  { name: 'strength', label: 'Strength', minWidth: 84 },
+  { name: 'brand', label: 'Brand', minWidth: 100 },
+  { name: 'cut', label: 'Cut', minWidth: 80 },
+  { name: 'strength', label: 'Strength', minWidth: 72 },
 ];
+
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+/** In dp, so that a long value such as `Medium soft` widens its field. */
+const estimateInputWidth = (value: string): number =>
+  (value.length + 1) * AVERAGE_CHARACTER_WIDTH + 2 * INPUT_PADDING;
 
 type MakeFieldsProps = { earlierReeds: ReedRecord[] };
 
@@ -51,10 +59,16 @@ export const MakeFields = ({ earlierReeds }: MakeFieldsProps): ReactElement => {
   };
 
   return (
-    <View>
+    <View style={styles.fields}>
       <FieldRow>
         {FIELDS.map(field => (
-          <FieldColumn key={field.name} minWidth={field.minWidth}>
+          <FieldColumn
+            key={field.name}
+            minWidth={Math.max(
+              field.minWidth,
+              estimateInputWidth(draft[field.name]),
+            )}
+          >
             <FormTextField
               control={control}
               name={field.name}
@@ -66,14 +80,7 @@ export const MakeFields = ({ earlierReeds }: MakeFieldsProps): ReactElement => {
         ))}
       </FieldRow>
       {activeField && suggestions.length > 0 && (
-        <ScrollView
-          key={activeField.name}
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.suggestions}
-        >
+        <ChipScroller key={activeField.name}>
           <Typography variant="overline" color="textSecondary">
             {activeField.label}
           </Typography>
@@ -85,23 +92,11 @@ export const MakeFields = ({ earlierReeds }: MakeFieldsProps): ReactElement => {
               onPress={() => applySuggestion(activeField, value)}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
     </View>
   );
 };
 
 const createStyles = ({ spacing }: Theme) =>
-  StyleSheet.create({
-    // Spans the screen margin, so that chips scroll to the edge.
-    scrollView: {
-      marginHorizontal: -spacing.screen,
-      marginTop: spacing.xs,
-      marginBottom: -spacing.xs,
-    },
-    suggestions: {
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.screen,
-    },
-  });
+  StyleSheet.create({ fields: { gap: spacing.sm } });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
 
-import { ChipRow } from '@components/ChipRow';
+import { ChipScroller } from '@components/reed/ChipScroller';
 import { FilterChip } from '@components/FilterChip';
 import type { Option } from '@components/option';
 import type { Equipment } from '@database/equipment';
@@ -76,7 +76,7 @@ export const ReedFilterBar = ({
   }));
 
   return (
-    <ChipRow>
+    <ChipScroller>
       <FilterChip
         label="Instrument"
         options={[
@@ -109,6 +109,6 @@ export const ReedFilterBar = ({
         value={filters.status}
         onChange={status => onChange({ ...filters, status })}
       />
-    </ChipRow>
+    </ChipScroller>
   );
 };

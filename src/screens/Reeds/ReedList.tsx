@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useScrollToTop } from '@react-navigation/native';
@@ -68,6 +68,10 @@ export const ReedList = ({
   );
   const getLifespan = useExpectedLifespans(reedsInRotation, MAX_SAMPLE_COUNT);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filters.searchText, isSearchOpen]);
 
   const renderItem = ({ item }: { item: ReedListItem }): ReactElement => {
     switch (item.type) {
@@ -151,7 +155,7 @@ export const ReedList = ({
                   size="compact"
                   icon={SearchX}
                   title="No reeds match"
-                  message="Nothing in your journal fits all of that."
+                  message="Try fewer filters, or another search."
                   action={{
                     label: 'Clear filters',
                     onPress: () => onChangeFilters(NO_REED_FILTERS),

@@ -14,6 +14,8 @@ import type { SessionStatistics } from '@domain/statistics';
 import { formatCount } from '@utils/formatNumber';
 import { joinDetails } from '@utils/joinDetails';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type ReedRowLayoutProps = {
   record: ReedRecord;
   /** Null while loading. */
@@ -50,7 +52,11 @@ export const ReedRowLayout = ({
         subtitle={joinDetails(
           instrumentName,
           record.strength,
-          statistics && formatCount(statistics.sessionCount, 'session'),
+          statistics &&
+            formatCount(statistics.sessionCount, 'session').replace(
+              ' ',
+              NO_BREAK_SPACE,
+            ),
         )}
         leading={
           <ReedIllustration
