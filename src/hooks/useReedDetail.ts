@@ -12,6 +12,7 @@ import { findRecord } from '@database/queries';
 import { findReed, REED_TABLES } from '@database/reedQueries';
 import type { Adjustment, Routine, TableName } from '@domain/records';
 import type { Reed } from '@domain/reed';
+
 import { useLiveQuery, type QueryState } from './useLiveQuery';
 
 const TABLES: TableName[] = [

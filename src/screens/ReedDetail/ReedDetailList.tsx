@@ -9,6 +9,7 @@ import { ListGroupItem } from '@components/ListGroupItem';
 import { ScreenList } from '@components/ScreenList';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { buildReedHistory } from '@domain/reedHistory';
+import type { ReedDetail } from '@hooks/useReedDetail';
 import { useThemedStyles } from '@hooks/useTheme';
 import { useToday } from '@hooks/useToday';
 
@@ -17,7 +18,6 @@ import { NotesTab } from './NotesTab';
 import { ReedSummary } from './ReedSummary';
 import { SetupsTab } from './SetupsTab';
 import { useHistoryActions } from './useHistoryActions';
-import type { ReedDetail } from '@hooks/useReedDetail';
 
 const TAB_OPTIONS = [
   { value: 'history', label: 'History' },

@@ -4,11 +4,11 @@ import type { RootScreenProps } from '@/types/navigation';
 import { QueryContent } from '@components/QueryContent';
 import { DeletedReedState } from '@components/reed/DeletedReedState';
 import { Screen } from '@components/Screen';
+import { useReedDetail } from '@hooks/useReedDetail';
 
 import { ReedDetailFooter } from './ReedDetailFooter';
 import { ReedDetailList } from './ReedDetailList';
 import { ReedHeaderActions } from './ReedHeaderActions';
-import { useReedDetail } from '@hooks/useReedDetail';
 
 /** The scroll offset, in dp, past which the header takes over the label. */
 const HEADER_TITLE_OFFSET = 36;

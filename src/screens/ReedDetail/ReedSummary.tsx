@@ -5,6 +5,7 @@ import { Notice } from '@components/Notice';
 import { calculateUsageRatio } from '@domain/lifespan';
 import type { LocalDate } from '@domain/records';
 import { useExpectedLifespans } from '@hooks/useExpectedLifespans';
+import type { ReedDetail } from '@hooks/useReedDetail';
 import { formatHours } from '@utils/formatDuration';
 import { formatInteger, formatRating } from '@utils/formatNumber';
 
@@ -13,7 +14,6 @@ import { formatRetireHint } from './formatRetireHint';
 import { LifespanCard } from './LifespanCard';
 import { RatingsCard } from './RatingsCard';
 import { ReedHeading } from './ReedHeading';
-import type { ReedDetail } from '@hooks/useReedDetail';
 
 type ReedSummaryProps = ReedDetail & { today: LocalDate };
 

@@ -70,7 +70,7 @@ export const ReedList = ({
   useScrollToTop(listRef);
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }, [filters.searchText, isSearchOpen]);
 
   const renderItem = ({ item }: { item: ReedListItem }): ReactElement => {
