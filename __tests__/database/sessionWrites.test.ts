@@ -1,6 +1,7 @@
 import { fetchRecords, findRecord } from '@database/queries';
 import { findReed } from '@database/reedQueries';
 import {
+  correctSessionDuration,
   deleteSession,
   saveSession,
   saveWrapUp,
@@ -108,6 +109,28 @@ describe('saveSession', () => {
     expect(await fetchRecords(database, 'recordings')).toMatchObject([
       { reedId: activeReed.id },
     ]);
+  });
+});
+
+describe('correctSessionDuration', () => {
+  const correctDuration = async (durationSec: number) => {
+    const { database } = await createJournal();
+    await correctSessionDuration(database, session, durationSec);
+    return findRecord(database, 'sessions', session.id);
+  };
+
+  it('keeps the start of a shortened session', async () => {
+    expect(await correctDuration(60)).toMatchObject({
+      startedAt: session.startedAt,
+      durationSec: 60,
+    });
+  });
+
+  it('keeps the end of a lengthened session', async () => {
+    expect(await correctDuration(900)).toMatchObject({
+      endedAt: session.endedAt,
+      durationSec: 900,
+    });
   });
 });
 

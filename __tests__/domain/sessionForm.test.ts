@@ -1,16 +1,22 @@
 import fc from 'fast-check';
 
-import { createTimingSchema, toDurationText } from '@domain/sessionForm';
+import { createSessionSchema, toDurationText } from '@domain/sessionForm';
+
+import { buildSession } from '../support/records';
 
 const NOW = Date.parse('2027-01-08T10:00Z');
 const LAST_WEEK = Date.parse('2027-01-01T10:00Z');
-const schema = createTimingSchema(() => NOW);
+const schema = createSessionSchema(() => NOW);
 
 const parseDuration = (
   minutes: string,
   seconds: string,
   startedAt = LAST_WEEK,
-) => schema.safeParse({ startedAt, durationSec: { minutes, seconds } });
+) =>
+  schema.safeParse({
+    ...buildSession({ startedAt }),
+    durationSec: { minutes, seconds },
+  });
 
 describe('a typed duration', () => {
   it('keeps every second of a stored duration', () => {

@@ -119,7 +119,7 @@ describe('editing a session', () => {
     await openStoredSession();
 
     await fillField('Notes', 'Bright');
-    await pressButton('Back');
+    await pressButton('Close');
 
     expect(
       await screen.findByRole('button', { name: 'Keep editing' }),

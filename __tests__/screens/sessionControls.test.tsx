@@ -85,9 +85,9 @@ describe('Start during another session', () => {
     await openReedsDuringSession(STALE_SEC);
 
     await pressButton(START_SECOND_REED);
-    await pressButton('Stop and start new');
+    await pressButton('Set end time');
 
-    expect(await findHeading('When did you stop playing?')).toBeOnTheScreen();
+    expect(await findHeading('When did you stop?')).toBeOnTheScreen();
   });
 });
 
@@ -96,6 +96,12 @@ describe('the bar above the tabs', () => {
     await openReedsDuringSession();
 
     expect(await screen.findByRole('timer')).toHaveTextContent('10:00');
+  });
+
+  it('flags a session older than six hours', async () => {
+    await openReedsDuringSession(STALE_SEC);
+
+    expect(await screen.findByText('Fix end time')).toBeOnTheScreen();
   });
 
   it('opens Wrap-up on Stop', async () => {
@@ -111,6 +117,6 @@ describe('the bar above the tabs', () => {
 
     await pressButton('Stop');
 
-    expect(await findHeading('When did you stop playing?')).toBeOnTheScreen();
+    expect(await findHeading('When did you stop?')).toBeOnTheScreen();
   });
 });

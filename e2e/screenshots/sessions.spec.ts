@@ -50,9 +50,11 @@ test('an ordinary session', async ({ page }) => {
   await pressButton(page, 'Start session on Box B #2');
   await captureWithText(page, 'Stop current session?', 'session-replace');
 
+  await pressButton(page, 'Keep playing');
   await page.clock.fastForward('14:00:00');
-  await pressButton(page, 'Stop and start new');
-  await captureWithText(page, 'When did you stop playing?', 'session-stale');
+  await captureWithText(page, 'Fix end time', 'session-minimised-stale');
+  await pressButton(page, 'Stop');
+  await captureWithText(page, 'When did you stop?', 'session-stale');
 });
 
 test('wrapping up a break-in step', async ({ page }) => {
@@ -84,6 +86,10 @@ test('a second session on the day of a step', async ({ page }) => {
 
 test('the session editor', async ({ page }) => {
   await pressButton(page, /^Box B #3/);
+  await pressButton(page, 'Add a session');
+  await captureWithText(page, 'Tap a star', 'session-editor-new');
+  await pressButton(page, 'Close');
+
   await pressButton(page, /^Yesterday · /);
   await captureWithText(page, 'Break-in session', 'session-editor');
 

@@ -4,8 +4,12 @@ import { toSessionStep } from '@domain/breakIn';
 import { toLocalDate } from '@domain/calendar';
 import type { LocalDate, Recording, Session } from '@domain/records';
 import { retireReed } from '@domain/reedLifecycle';
-import { toDurationFields } from '@domain/session';
-import type { SessionInput, WrapUpValues } from '@domain/sessionForm';
+import { getCorrectedStart } from '@domain/session';
+import {
+  toSessionFormValues,
+  type SessionInput,
+  type WrapUpValues,
+} from '@domain/sessionForm';
 import { resolveSessionStep } from '@domain/sessionStep';
 
 import { fetchDefaultSetup } from './defaultSetup';
@@ -57,7 +61,7 @@ export const saveSession = (
       ...input,
       ...setup,
       ...step,
-      ...toDurationFields(startedAt, input.durationSec),
+      endedAt: startedAt + input.durationSec * 1000,
       // An unchanged start keeps the day of the time zone it was played in.
       localDate:
         storedSession?.startedAt === startedAt
@@ -73,6 +77,16 @@ export const saveSession = (
         .map(recording => ({ ...recording, reedId })),
     });
   });
+
+export const correctSessionDuration = (
+  database: Database,
+  session: Session,
+  durationSec: number,
+): Promise<void> => {
+  const startedAt = getCorrectedStart(session, durationSec);
+  const input = { ...toSessionFormValues(session), startedAt, durationSec };
+  return saveSession(database, input, session.id);
+};
 
 /** Stores the rating and notes, and retires the reed on `today` if asked. */
 export const saveWrapUp = (

@@ -15,15 +15,6 @@ export const endSession = (session: Session, now: Timestamp): Session => ({
   durationSec: getElapsedSec(session.startedAt, now),
 });
 
-/** The fields that give a session starting at `startedAt` a new duration. */
-export const toDurationFields = (
-  startedAt: Timestamp,
-  durationSec: number,
-): Pick<Session, 'durationSec' | 'endedAt'> => ({
-  durationSec,
-  endedAt: startedAt + durationSec * 1000,
-});
-
 /** A stale session was probably left running, so its end time needs confirming. */
 export const isSessionStale = (startedAt: Timestamp, now: Timestamp): boolean =>
   getElapsedSec(startedAt, now) > STALE_SESSION_HOURS * 3600;
@@ -33,19 +24,25 @@ export const suggestEndTime = (session: Session): Timestamp =>
   session.startedAt +
   (session.targetDurationSec ?? SUGGESTED_DURATION_SEC) * 1000;
 
-/** Returns the message for a duration that cannot be stored, or null. */
-export const getDurationError = (
-  startedAt: Timestamp,
-  durationSec: number,
-  now: Timestamp,
-): string | null => {
+/** Returns the message for a duration that is out of range, or null. */
+export const getDurationError = (durationSec: number): string | null => {
   if (durationSec <= 0) {
     return 'A session has to end after it starts.';
   }
-  if (durationSec > MAX_SESSION_MINUTES * 60) {
-    return `A session can last up to ${MAX_SESSION_MINUTES / 60} hours.`;
-  }
-  return startedAt + durationSec * 1000 > now
-    ? 'A session can’t end in the future.'
+  return durationSec > MAX_SESSION_MINUTES * 60
+    ? `A session can last up to ${MAX_SESSION_MINUTES / 60} hours.`
     : null;
 };
+
+export const getEndTimeError = (
+  endedAt: Timestamp,
+  now: Timestamp,
+): string | null =>
+  endedAt > now ? 'A session can’t end in the future.' : null;
+
+/** Added time goes before the start, because the session has only just ended. */
+export const getCorrectedStart = (
+  session: Session,
+  durationSec: number,
+): Timestamp =>
+  session.startedAt - Math.max(0, durationSec - session.durationSec) * 1000;

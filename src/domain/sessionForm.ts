@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_RATING, MIN_RATING } from './limits';
 import type { Session, Timestamp } from './records';
-import { getDurationError } from './session';
+import { getDurationError, getEndTimeError } from './session';
 import { createTextSchema } from './text';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
@@ -27,7 +27,13 @@ const durationSchema = z
     ({ minutes, seconds }) => [minutes, seconds].every(isWholeNumberOrBlank),
     'Use whole numbers, such as 25.',
   )
-  .transform(({ minutes, seconds }) => Number(minutes) * 60 + Number(seconds));
+  .transform(({ minutes, seconds }) => Number(minutes) * 60 + Number(seconds))
+  .superRefine((durationSec, context) => {
+    const message = getDurationError(durationSec);
+    if (message) {
+      context.addIssue({ code: 'custom', message, continue: false });
+    }
+  });
 
 const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING).nullable();
 
@@ -42,12 +48,10 @@ export const wrapUpSchema = z.object({
   shouldRetire: z.boolean(),
 });
 
-const timingSchema = z.object({
-  startedAt: z.number(),
-  durationSec: durationSchema,
-});
+export const durationFormSchema = z.object({ durationSec: durationSchema });
 
-const sessionSchema = timingSchema.extend({
+const sessionSchema = durationFormSchema.extend({
+  startedAt: z.number(),
   reedId: z.string().min(1, 'Choose a reed.'),
   /** Null when the player has no instrument of the reed's type. */
   instrumentId: z.string().nullable(),
@@ -61,25 +65,15 @@ export type WrapUpValues = z.input<typeof wrapUpSchema>;
 export type SessionFormValues = z.input<typeof sessionSchema>;
 export type SessionInput = z.output<typeof sessionSchema>;
 
-const createTimingCheck =
-  (getNow: () => Timestamp) =>
-  (
-    { startedAt, durationSec }: z.output<typeof timingSchema>,
-    context: z.RefinementCtx,
-  ): void => {
-    const message = getDurationError(startedAt, durationSec, getNow());
+export const createSessionSchema = (
+  getNow: () => Timestamp,
+): typeof sessionSchema =>
+  sessionSchema.superRefine(({ startedAt, durationSec }, context) => {
+    const message = getEndTimeError(startedAt + durationSec * 1000, getNow());
     if (message) {
       context.addIssue({ code: 'custom', path: ['durationSec'], message });
     }
-  };
-
-export const createTimingSchema = (
-  getNow: () => Timestamp,
-): typeof timingSchema => timingSchema.superRefine(createTimingCheck(getNow));
-
-export const createSessionSchema = (
-  getNow: () => Timestamp,
-): typeof sessionSchema => sessionSchema.superRefine(createTimingCheck(getNow));
+  });
 
 export const toSessionFormValues = (session: Session): SessionFormValues => ({
   reedId: session.reedId,

@@ -30,17 +30,19 @@ export const useStartSession = (): ((reedId: string) => void) => {
     reedId: string,
   ): Promise<void> => {
     const reed = await findRecord(database, 'reeds', runningSession.reedId);
+    const isStale = isSessionStale(runningSession.startedAt, Date.now());
     const isConfirmed = await confirm({
       title: 'Stop current session?',
-      message: `Your session on ${reed?.label} will be saved, and the new one starts straight away.`,
-      confirmLabel: 'Stop and start new',
+      message: isStale
+        ? `The timer on ${reed?.label} was left running, so it needs an end time first.`
+        : `Your session on ${reed?.label} will be saved, and the new one starts straight away.`,
+      confirmLabel: isStale ? 'Set end time' : 'Stop and start new',
       cancelLabel: 'Keep playing',
     });
     if (!isConfirmed) {
       return;
     }
-    if (isSessionStale(runningSession.startedAt, Date.now())) {
-      // The Session screen asks for its end time.
+    if (isStale) {
       navigation.navigate('Session');
       return;
     }

@@ -8,25 +8,24 @@ import { Button } from '@components/Button';
 import { PressableOpacity } from '@components/PressableOpacity';
 import { ReedIllustration } from '@components/ReedIllustration';
 import { Typography } from '@components/Typography';
+import type { ReedRecord, Timestamp } from '@domain/records';
+import { isSessionStale } from '@domain/session';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useRecord } from '@hooks/useRecord';
+import { useSessionClock } from '@hooks/useSessionClock';
 import { useStopSession } from '@hooks/useStopSession';
 import { useThemedStyles } from '@hooks/useTheme';
 
 import { ElapsedTime } from './ElapsedTime';
 
-/** Renders nothing unless a session is running. */
-export const RunningSessionBar = (): ReactElement | null => {
+type BarContentProps = { reed: ReedRecord; startedAt: Timestamp };
+
+const BarContent = ({ reed, startedAt }: BarContentProps): ReactElement => {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const stopSession = useStopSession();
-  const session = useAppSelector(state => state.runningSession);
-  const reedQuery = useRecord('reeds', session?.reedId);
-  const reed = reedQuery.status === 'ready' ? reedQuery.data : null;
+  const isStale = useSessionClock(startedAt, isSessionStale);
 
-  if (!session || !reed) {
-    return null;
-  }
   return (
     <View style={styles.container}>
       <View style={styles.bar}>
@@ -36,15 +35,32 @@ export const RunningSessionBar = (): ReactElement | null => {
           style={styles.summary}
         >
           <ReedIllustration instrument={reed.instrument} height={32} />
-          <Typography variant="rowTitle" numberOfLines={1} style={styles.label}>
-            {reed.label}
-          </Typography>
-          <ElapsedTime startedAt={session.startedAt} variant="value" />
+          <View style={styles.label}>
+            <Typography variant="rowTitle" numberOfLines={1}>
+              {reed.label}
+            </Typography>
+            {isStale && (
+              <Typography variant="label" color="accent" numberOfLines={1}>
+                Fix end time
+              </Typography>
+            )}
+          </View>
+          <ElapsedTime startedAt={startedAt} variant="value" />
         </PressableOpacity>
         <Button label="Stop" size="compact" onPress={stopSession} />
       </View>
     </View>
   );
+};
+
+/** Renders nothing unless a session is running. */
+export const RunningSessionBar = (): ReactElement | null => {
+  const session = useAppSelector(state => state.runningSession);
+  const reedQuery = useRecord('reeds', session?.reedId);
+
+  return session && reedQuery.status === 'ready' && reedQuery.data ? (
+    <BarContent reed={reedQuery.data} startedAt={session.startedAt} />
+  ) : null;
 };
 
 const createStyles = ({ colors, radius, spacing }: Theme) =>

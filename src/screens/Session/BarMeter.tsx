@@ -21,7 +21,13 @@ export const BarMeter = ({ reading, children }: MeterProps): ReactElement => {
         style={styles.track}
         {...getMeterAccessibilityProps('Step progress bar', reading)}
       >
-        <View style={[styles.fill, { width: toPercent(elapsedRatio) }]} />
+        <View
+          style={[
+            styles.fill,
+            phase === 'overtime' && styles.dimmed,
+            { width: toPercent(elapsedRatio) },
+          ]}
+        />
         <View
           style={[
             styles.fill,
@@ -41,7 +47,7 @@ export const BarMeter = ({ reading, children }: MeterProps): ReactElement => {
   );
 };
 
-const createStyles = ({ colors, radius, spacing }: Theme) =>
+const createStyles = ({ colors, opacity, radius, spacing }: Theme) =>
   StyleSheet.create({
     track: {
       alignSelf: 'stretch',
@@ -58,6 +64,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.accent,
     },
+    dimmed: { opacity: opacity.disabled },
     overtime: { backgroundColor: colors.danger },
     mark: {
       position: 'absolute',

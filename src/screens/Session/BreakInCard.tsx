@@ -29,7 +29,7 @@ export const BreakInCard = ({
   const stepText = isDayAlreadyCounted(session, reed)
     ? {
         title: 'Today’s step is done',
-        text: `Only one step counts each day. ${describeNextStep(progress, today)}.`,
+        text: `Only one step counts each day.\n${describeNextStep(progress, today)}.`,
       }
     : {
         title: 'Today’s step',

@@ -14,16 +14,17 @@ const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-type ArcProps = { ratio: number; color: string };
+type ArcProps = { ratio: number; color: string; opacity?: number };
 
 /** Runs clockwise from the top. */
-const Arc = ({ ratio, color }: ArcProps): ReactElement => (
+const Arc = ({ ratio, color, opacity = 1 }: ArcProps): ReactElement => (
   <Circle
     cx={CENTER}
     cy={CENTER}
     r={RADIUS}
     fill="none"
     stroke={color}
+    strokeOpacity={opacity}
     strokeWidth={STROKE_WIDTH}
     strokeLinecap="round"
     strokeDasharray={[CIRCUMFERENCE * ratio, CIRCUMFERENCE]}
@@ -35,7 +36,7 @@ export const CircleMeter = ({
   reading,
   children,
 }: MeterProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors, opacity } = useTheme();
   const { phase, elapsedRatio, overtimeRatio, requiredRatio } = reading;
 
   return (
@@ -46,7 +47,11 @@ export const CircleMeter = ({
       >
         <Svg width={DIAMETER} height={DIAMETER}>
           <Arc ratio={1} color={colors.border} />
-          <Arc ratio={elapsedRatio} color={colors.accent} />
+          <Arc
+            ratio={elapsedRatio}
+            color={colors.accent}
+            opacity={phase === 'overtime' ? opacity.disabled : 1}
+          />
           {phase === 'overtime' && (
             <Arc ratio={overtimeRatio} color={colors.danger} />
           )}

@@ -14,6 +14,7 @@ import type { Timestamp } from '@domain/records';
 import {
   getDurationError,
   getElapsedSec,
+  getEndTimeError,
   STALE_SESSION_HOURS,
   suggestEndTime,
 } from '@domain/session';
@@ -37,12 +38,13 @@ export const EndTimePrompt = ({
   const [endedAt, setEndedAt] = useState(() => suggestEndTime(session));
   const startText = `${formatDay(toLocalDate(startedAt), today)}, ${formatTime(startedAt)}`;
 
-  const getEndTimeError = (endTime: Timestamp): string | null =>
-    getDurationError(startedAt, getElapsedSec(startedAt, endTime), Date.now());
+  const validateEndTime = (endTime: Timestamp): string | null =>
+    getDurationError(getElapsedSec(startedAt, endTime)) ??
+    getEndTimeError(endTime, Date.now());
 
   const stopAt = (endTime: Timestamp): void => {
     setEndedAt(endTime);
-    if (!getEndTimeError(endTime)) {
+    if (!validateEndTime(endTime)) {
       stopSession(endTime);
     }
   };
@@ -65,8 +67,8 @@ export const EndTimePrompt = ({
     >
       <EmptyState
         icon={ClockAlert}
-        title="When did you stop playing?"
-        message={`The timer has been running for more than ${STALE_SESSION_HOURS} hours.\nStarted: ${startText}`}
+        title="When did you stop?"
+        message={`The timer has run for over ${STALE_SESSION_HOURS} hours.\nStarted: ${startText}`}
       />
       <DateField
         label="End time"
@@ -74,7 +76,7 @@ export const EndTimePrompt = ({
         value={new Date(endedAt)}
         minimumDate={new Date(startedAt)}
         hint={`You played for ${formatDuration(getElapsedSec(startedAt, endedAt))}.`}
-        error={getEndTimeError(endedAt)}
+        error={validateEndTime(endedAt)}
         onChange={date => setEndedAt(date.getTime())}
       />
       {isRecording && <RecordingControl />}

@@ -28,7 +28,7 @@ const NewSession = ({ reedId }: { reedId?: string }): ReactElement => {
       initialValues={{ ...blankValues, ...query.data }}
     />
   ) : (
-    <SessionFallback title={title} query={query} />
+    <SessionFallback title={title} backIcon="close" query={query} />
   );
 };
 
@@ -44,7 +44,7 @@ const StoredSession = ({ sessionId }: { sessionId: string }): ReactElement => {
       initialValues={toSessionFormValues(query.data)}
     />
   ) : (
-    <SessionFallback title={title} query={query} />
+    <SessionFallback title={title} backIcon="close" query={query} />
   );
 };
 

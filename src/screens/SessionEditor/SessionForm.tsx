@@ -75,6 +75,7 @@ export const SessionForm = ({
   return (
     <Screen
       title={title}
+      backIcon="close"
       onBack={navigation.goBack}
       actions={
         storedSession && (

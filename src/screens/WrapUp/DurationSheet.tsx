@@ -5,13 +5,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { FormSheet } from '@components/FormSheet';
 import { DurationField } from '@components/session/DurationField';
-import { updateRecord } from '@database/writes';
+import { correctSessionDuration } from '@database/sessionWrites';
 import type { Session } from '@domain/records';
-import { toDurationFields } from '@domain/session';
-import { createTimingSchema, toDurationText } from '@domain/sessionForm';
+import { durationFormSchema, toDurationText } from '@domain/sessionForm';
 import { useRuntime } from '@hooks/useRuntime';
-
-const timingSchema = createTimingSchema(() => Date.now());
 
 type DurationSheetProps = {
   isVisible: boolean;
@@ -23,14 +20,10 @@ export const DurationSheet = ({
   session,
   ...sheetProps
 }: DurationSheetProps): ReactElement => {
-  const { id, startedAt } = session;
   const { database } = useRuntime();
-  const initialValues = {
-    startedAt,
-    durationSec: toDurationText(session.durationSec),
-  };
+  const initialValues = { durationSec: toDurationText(session.durationSec) };
   const form = useForm({
-    resolver: zodResolver(timingSchema),
+    resolver: zodResolver(durationFormSchema),
     defaultValues: initialValues,
   });
   const { field, fieldState } = useController({
@@ -41,17 +34,12 @@ export const DurationSheet = ({
   return (
     <FormSheet
       title="How long did you play?"
-      message="Leave out breaks, and any time the timer ran on."
+      message="Leave out breaks, or add time that the timer missed."
       form={form}
       initialValues={initialValues}
       submitLabel="Save duration"
       onSubmit={({ durationSec }) =>
-        updateRecord(
-          database,
-          'sessions',
-          id,
-          toDurationFields(startedAt, durationSec),
-        )
+        correctSessionDuration(database, session, durationSec)
       }
       {...sheetProps}
     >

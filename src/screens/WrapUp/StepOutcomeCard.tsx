@@ -37,7 +37,7 @@ const describeOutcome = (
     case 'dayAlreadyCounted':
       return {
         title: 'Step not counted',
-        message: 'Only one step counts each day, and this reed has had it.',
+        message: 'Only one step counts each day.',
       };
     case 'tooShort':
       return {
