@@ -17,22 +17,35 @@ const journal = buildRecordedReed('Box A #4', [
 test('a session lists only its own recordings', async () => {
   const database = await createTestDatabase(journal);
 
-  expect(await fetchRecordings(database, { sessionId: 'second' })).toMatchObject([{ recordedAt: 2 }]);
+  expect(
+    await fetchRecordings(database, { sessionId: 'second' }),
+  ).toMatchObject([{ recordedAt: 2 }]);
 });
 
 test('the latest recording comes from the given sessions', async () => {
   const database = await createTestDatabase(journal);
 
-  expect(await findLatestRecording(database, ['first', 'second'])).toMatchObject({ recordedAt: 2 });
+  expect(
+    await findLatestRecording(database, ['first', 'second']),
+  ).toMatchObject({ recordedAt: 2 });
 });
 
 test('A/B offers the whole reed, then the latest of other reeds', async () => {
   const database = await createTestDatabase(journal);
-  await insertRecords(database, buildRecordedReed('Box B #1', [{ recordedAt: 5 }, { recordedAt: 6 }]));
+  await insertRecords(
+    database,
+    buildRecordedReed('Box B #1', [{ recordedAt: 5 }, { recordedAt: 6 }]),
+  );
 
-  const options = await fetchComparableRecordings(database, journal.reeds[0].id, 1);
+  const options = await fetchComparableRecordings(
+    database,
+    journal.reeds[0].id,
+    1,
+  );
 
-  expect(options.map(option => [option.reedLabel, option.recording.recordedAt])).toEqual([
+  expect(
+    options.map(option => [option.reedLabel, option.recording.recordedAt]),
+  ).toEqual([
     ['Box A #4', 4],
     ['Box A #4', 2],
     ['Box A #4', 1],

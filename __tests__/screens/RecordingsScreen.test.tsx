@@ -1,7 +1,14 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import type { Recording } from '@domain/records';
 import { mediaChanged } from '@store/mediaSlice';
+import { preferencesChanged } from '@store/preferencesSlice';
 
 import { insertRecords } from '../support/database';
 import { buildRecordedReed, startTestSession } from '../support/recording';
@@ -10,10 +17,16 @@ import { createTestRuntime } from '../support/runtime';
 import { createTestServices } from '../support/services';
 
 const journal = buildRecordedReed('Box A #4', [
-  { recordedAt: Date.parse('2020-01-07T19:30Z'), durationSec: 200, loudnessDb: -26 },
+  {
+    recordedAt: Date.parse('2020-01-07T19:30Z'),
+    durationSec: 200,
+    loudnessDb: -26,
+  },
   { recordedAt: Date.parse('2020-01-04T09:00Z'), durationSec: 45 },
 ]);
-const otherJournal = buildRecordedReed('Box A #2', [{ durationSec: 100, loudnessDb: -20 }]);
+const otherJournal = buildRecordedReed('Box A #2', [
+  { durationSec: 100, loudnessDb: -20 },
+]);
 const [latest, earlier] = journal.recordings;
 const [other] = otherJournal.recordings;
 
@@ -23,15 +36,16 @@ const renderRecordings = async (localRecordings = [latest, earlier, other]) => {
   await insertRecords(runtime.database, otherJournal);
   localRecordings.forEach(({ id }) => services.audio.mediaFiles.addFile(id));
   await runtime.audio.refreshLocalFiles();
+  runtime.store.dispatch(preferencesChanged({ hasCompletedWelcome: true }));
   const navigation = await renderScreens(runtime, {
-    tab: 'Settings',
     route: { name: 'Recordings', params: { reedId: latest.reedId } },
   });
   await screen.findByText('2 recordings');
   return { ...runtime, services, navigation };
 };
 
-const getPlayers = () => screen.queryAllByTestId('audio-player', { includeHiddenElements: true });
+const getPlayers = () =>
+  screen.queryAllByTestId('audio-player', { includeHiddenElements: true });
 
 const expectAudible = (...recordings: Recording[]) =>
   waitFor(() =>
@@ -42,7 +56,8 @@ const expectAudible = (...recordings: Recording[]) =>
     ).toEqual(recordings.map(({ id }) => `file:///recordings/${id}.m4a`)),
   );
 
-const pressRadio = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
+const pressRadio = (name: string) =>
+  userEvent.press(screen.getByRole('radio', { name }));
 
 const renderComparison = async () => {
   await renderRecordings();
@@ -88,7 +103,9 @@ describe('one recording', () => {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:10 of 3:20' });
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+      text: '0:10 of 3:20',
+    });
   });
 
   test('leaving for another screen pauses it', async () => {
@@ -108,7 +125,9 @@ describe('one recording', () => {
 
     fireEvent(getPlayers()[0], 'error', new Error('Invalid data'));
 
-    expect(await screen.findByText('Couldn’t play this recording.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Couldn’t play this recording.'),
+    ).toBeOnTheScreen();
   });
 
   test('one that its own phone has not uploaded says so', async () => {
@@ -116,7 +135,9 @@ describe('one recording', () => {
 
     await pressButton(/^Play Tue 7 Jan.*Still on your other phone/);
 
-    expect(await screen.findByText(/hasn’t backed it up yet/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/hasn’t backed it up yet/),
+    ).toBeOnTheScreen();
   });
 
   test('nothing plays while the microphone records', async () => {
@@ -128,7 +149,9 @@ describe('one recording', () => {
 
     await pressButton('Play');
 
-    expect(await screen.findByText('Turn off recording to listen.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Turn off recording to listen.'),
+    ).toBeOnTheScreen();
     await expectAudible();
   });
 
@@ -174,7 +197,9 @@ describe('one recording', () => {
     const { store } = await renderRecordings();
     const failure = { attemptCount: 6, retryAt: null, isQuotaExceeded: false };
     act(() => {
-      store.dispatch(mediaChanged({ uploadFailures: { [latest.id]: failure } }));
+      store.dispatch(
+        mediaChanged({ uploadFailures: { [latest.id]: failure } }),
+      );
     });
     expect(screen.getByText('3:20 · Backup failed')).toBeOnTheScreen();
 
@@ -203,9 +228,13 @@ describe('A/B', () => {
     await renderComparison();
 
     await pressButton(/Change A/);
-    await pressButton(/^Box A #4 Sat 4 Jan/);
+    await pressButton('0:45');
 
-    expect(await screen.findByRole('button', { name: 'Change A: Box A #4, 4 Jan 2020' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {
+        name: 'Change A: Box A #4, 4 Jan 2020',
+      }),
+    ).toBeOnTheScreen();
   });
 });
 

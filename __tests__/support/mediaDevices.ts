@@ -6,7 +6,11 @@ import type { Device } from './device';
 export const connectTransfers = ({ services }: Device) => {
   const { mediaFiles } = services.audio;
   mediaFiles.uploadFile.mockImplementation(async ({ url, headers }) => {
-    const response = await fetch(url, { method: 'PUT', headers, body: 'audio' });
+    const response = await fetch(url, {
+      method: 'PUT',
+      headers,
+      body: 'audio',
+    });
     return { status: response.status, body: await response.text() };
   });
   mediaFiles.downloadFile.mockImplementation(async request => {
@@ -19,7 +23,10 @@ export const connectTransfers = ({ services }: Device) => {
   return mediaFiles;
 };
 
-export const addLocalFile = ({ services, audio }: Device, { id }: Recording) => {
+export const addLocalFile = (
+  { services, audio }: Device,
+  { id }: Recording,
+) => {
   services.audio.mediaFiles.addFile(id);
   return audio.refreshLocalFiles();
 };

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { ServerHandle } from '../../dev/apiClient';
+
 import {
   compareWithReed,
   getRecordingRows,
@@ -10,10 +12,12 @@ import {
   scrubWaveform,
 } from '../steps/recordings';
 import { startSession, stopSession } from '../steps/sessions';
+import { completeSignIn, signIn } from '../steps/signIn';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name });
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/?demo');
@@ -69,6 +73,68 @@ test('deleting the last recording', async ({ page }) => {
 
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete recording').click();
-  await expect(page.getByRole('heading', { name: 'No recordings yet' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No recordings yet' }),
+  ).toBeVisible();
   await captureScreen(page, 'recordings-empty');
+});
+
+const signInFromSettings = async (
+  page: Page,
+  server: ServerHandle,
+  email: string,
+) => {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Sign in').click();
+  await completeSignIn(page, server, email);
+  await page.getByRole('tab', { name: 'Reeds' }).click();
+};
+
+test('failed uploads', async ({ page, server, email }) => {
+  await page.clock.install();
+  await page.route('**/api/media/*', route => route.fulfill({ status: 503 }));
+  await signInFromSettings(page, server, email);
+  await openRecordings(page, 'Box A #2');
+
+  await expect(async () => {
+    await page.clock.fastForward('14:00');
+    await expect(getButton(page, 'Retry')).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+
+  await captureScreen(page, 'recordings-upload-failed');
+});
+
+test('a full audio backup', async ({ page, server, email }) => {
+  await server.kill();
+  await server.start({ MEDIA_QUOTA_BYTES: '4500000' });
+  await signInFromSettings(page, server, email);
+  await openRecordings(page, 'Box A #4');
+
+  await expect(getRecordingRows(page, 'Audio backup is full')).toHaveCount(1);
+  await captureScreen(page, 'recordings-quota');
+});
+
+test('downloading', async ({ page, secondDevice, server, email }) => {
+  await signInFromSettings(page, server, email);
+  await openRecordings(page, 'Box A #4');
+  await expect(getRecordingRows(page, 'Backed up')).toHaveCount(3);
+  await signIn(secondDevice, server, email);
+  await openRecordings(secondDevice, 'Box A #4');
+  const devTools = await secondDevice.context().newCDPSession(secondDevice);
+  const limitDownloadRate = (bytesPerSecond: number) =>
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: bytesPerSecond,
+      uploadThroughput: -1,
+    });
+
+  await limitDownloadRate(100_000);
+  await getRecordingRows(secondDevice, 'Backed up').first().click();
+  await expect(
+    getRecordingRows(secondDevice, 'Downloading [2-9]\\d%'),
+  ).toBeVisible();
+  await limitDownloadRate(100);
+
+  await captureScreen(secondDevice, 'recordings-downloading');
 });

@@ -43,7 +43,11 @@ export const compareWithReed = async (page: Page, reedLabel: string) => {
 };
 
 /** Drags the waveform named `label` to `ratio` of its length. */
-export const scrubWaveform = async (page: Page, label: string, ratio: number) => {
+export const scrubWaveform = async (
+  page: Page,
+  label: string,
+  ratio: number,
+) => {
   const slider = page.getByRole('slider', { name: label });
   const width = await slider.evaluate(element => element.clientWidth);
   await slider.dragTo(slider, {

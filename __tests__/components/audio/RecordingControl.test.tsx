@@ -1,16 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { startTestSession } from '../../support/recording';
-import { pressButton, renderScreens } from '../../support/renderApp';
-import { createTestRuntime } from '../../support/runtime';
-import { createTestServices } from '../../support/services';
+import { pressButton, renderApp } from '../../support/renderApp';
 
 const renderSession = async () => {
-  const services = createTestServices();
-  const runtime = await createTestRuntime(services);
-  await startTestSession(runtime);
-  await renderScreens(runtime, { route: { name: 'Session' } });
-  return { ...services, ...services.audio };
+  const app = await renderApp();
+  await act(() => startTestSession(app));
+  await act(async () => app.navigation.navigate('Session'));
+  return { ...app.services, ...app.services.audio };
 };
 
 const toggleRecording = async () =>
@@ -50,7 +47,9 @@ test('a recording that stops by itself says why', async () => {
   await act(async () => devices.recorder.getListener()?.onInterruption());
 
   expect(await screen.findByText(/took the microphone/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Record audio' })).not.toBeChecked();
+  expect(
+    screen.getByRole('switch', { name: 'Record audio' }),
+  ).not.toBeChecked();
 });
 
 test('Wrap-up shows the recording that was running at Stop', async () => {
@@ -69,7 +68,9 @@ test('Wrap-up offers to save a recording again after a failure', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: 'Play recording 1' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Play recording 1' }),
+  ).toBeOnTheScreen();
 });
 
 test('starting one player pauses another', async () => {

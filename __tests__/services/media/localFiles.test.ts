@@ -4,7 +4,12 @@ import { loadDrafts } from '@services/audio/draftStorage';
 
 import { createUniqueEmail } from '../../../dev/apiClient';
 import { createFakeServer } from '../../../dev/fakeServer/createFakeServer';
-import { createSyncedDevice, setConnected, syncDevices, type Device } from '../../support/device';
+import {
+  createSyncedDevice,
+  setConnected,
+  syncDevices,
+  type Device,
+} from '../../support/device';
 import { addLocalFile, connectTransfers } from '../../support/mediaDevices';
 import { buildRecordedReed, startTestSession } from '../../support/recording';
 import { waitForState } from '../../support/waitForState';
@@ -54,7 +59,8 @@ describe('downloading', () => {
     let actualProgress: number | undefined;
     secondFiles.downloadFile.mockImplementationOnce(async ({ onProgress }) => {
       onProgress(400);
-      actualProgress = secondDevice.store.getState().media.downloadProgress[recording.id];
+      actualProgress =
+        secondDevice.store.getState().media.downloadProgress[recording.id];
       return { status: 200, body: '' };
     });
 
@@ -66,12 +72,16 @@ describe('downloading', () => {
   test('offline, the failure names the connection', async () => {
     setConnected(secondDevice, false);
 
-    expect(await secondDevice.audio.loadFile(recording)).toEqual({ failure: 'offline' });
+    expect(await secondDevice.audio.loadFile(recording)).toEqual({
+      failure: 'offline',
+    });
   });
 
   test('a download that was cut off fails, and can be repeated', async () => {
     const { loadFile } = secondDevice.audio;
-    secondFiles.downloadFile.mockRejectedValueOnce(new Error('Connection reset'));
+    secondFiles.downloadFile.mockRejectedValueOnce(
+      new Error('Connection reset'),
+    );
 
     expect(await loadFile(recording)).toEqual({ failure: 'downloadFailed' });
     expect(await loadFile(recording)).toEqual(LOADED_FILE);
@@ -83,22 +93,37 @@ describe('removing copies', () => {
 
   test.each([
     ['recording', () => deleteRecording(firstDevice.database, recording.id)],
-    ['reed', () => updateRecord(firstDevice.database, 'reeds', recording.reedId, { deleted: true })],
-  ])('a %s deleted on another device takes its audio along', async (_name, deleteRecord) => {
-    const deleteFile = jest.spyOn(secondFiles, 'deleteFile');
+    [
+      'reed',
+      () =>
+        updateRecord(firstDevice.database, 'reeds', recording.reedId, {
+          deleted: true,
+        }),
+    ],
+  ])(
+    'a %s deleted on another device takes its audio along',
+    async (_name, deleteRecord) => {
+      const deleteFile = jest.spyOn(secondFiles, 'deleteFile');
 
-    await deleteRecord();
-    await syncDevices(firstDevice, secondDevice);
+      await deleteRecord();
+      await syncDevices(firstDevice, secondDevice);
 
-    await waitForState(secondDevice, state => state.media.localIds.length === 0);
-    expect(deleteFile).toHaveBeenCalledWith(recording.id);
-  });
+      await waitForState(
+        secondDevice,
+        state => state.media.localIds.length === 0,
+      );
+      expect(deleteFile).toHaveBeenCalledWith(recording.id);
+    },
+  );
 
-  test.each(['signOut', 'deleteAccount'] as const)('%s leaves no audio', async method => {
-    await secondDevice.account[method]();
+  test.each(['signOut', 'deleteAccount'] as const)(
+    '%s leaves no audio',
+    async method => {
+      await secondDevice.account[method]();
 
-    expect(await secondFiles.listRecordingIds()).toEqual([]);
-  });
+      expect(await secondFiles.listRecordingIds()).toEqual([]);
+    },
+  );
 
   test('a forced sign-out ends and discards a running recording', async () => {
     const { audio, keyValueStorage } = secondDevice.services;

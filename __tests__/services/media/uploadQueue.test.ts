@@ -48,19 +48,26 @@ const getAttemptCount = ({ store }: Device) =>
 const waitForAttempts = (device: Device, attemptCount: number) =>
   waitForState(
     device,
-    ({ media }) => getAttemptCount(device) === attemptCount && !media.uploadingId,
+    ({ media }) =>
+      getAttemptCount(device) === attemptCount && !media.uploadingId,
   );
 
 const waitForUploadState = (device: Device, uploadState: UploadState) =>
-  waitForState(device, state => selectUploadState(state, recording) === uploadState);
+  waitForState(
+    device,
+    state => selectUploadState(state, recording) === uploadState,
+  );
 
 const waitForRemotePath = async (device: Device) => {
   await waitForState(device, state => state.media.pendingIds.length === 0);
-  return (await findRecord(device.database, 'recordings', recording.id))?.remotePath;
+  return (await findRecord(device.database, 'recordings', recording.id))
+    ?.remotePath;
 };
 
 const installFakeTimers = () =>
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
 
 test('a recording made before sign-in is uploaded once its record is synced', async () => {
   const device = await createDevice(server, journal);
@@ -124,14 +131,20 @@ test('losing the connection during an upload uses up no attempt', async () => {
 
   await addLocalFile(device, recording);
 
-  await waitForState(device, state => !state.connection.isConnected && !state.media.uploadingId);
+  await waitForState(
+    device,
+    state => !state.connection.isConnected && !state.media.uploadingId,
+  );
   expect(getAttemptCount(device)).toBe(0);
 });
 
 test('the Wi-Fi setting holds an upload until there is Wi-Fi', async () => {
   const { device, uploadFile } = await createUploader();
   device.store.dispatch(preferencesChanged({ isUploadWifiOnly: true }));
-  device.services.connectivity.setConnection({ isConnected: true, isWifi: false });
+  device.services.connectivity.setConnection({
+    isConnected: true,
+    isWifi: false,
+  });
   await addLocalFile(device, recording);
   await device.sync.syncNow();
   expect(uploadFile).not.toHaveBeenCalled();
@@ -153,7 +166,9 @@ describe('after the quota refuses an upload', () => {
   test('the failure survives a restart', async () => {
     const { store } = await relaunchDevice(await createRefusedUploader());
 
-    expect(selectUploadState(store.getState(), recording)).toBe('quotaExceeded');
+    expect(selectUploadState(store.getState(), recording)).toBe(
+      'quotaExceeded',
+    );
   });
 
   test('Retry uploads it', async () => {
@@ -181,5 +196,7 @@ test('an upload that a kill cut off runs again at launch', async () => {
 
   const relaunchedDevice = await relaunchDevice(device);
 
-  expect(await waitForRemotePath(relaunchedDevice)).toBe(`/media/${recording.id}`);
+  expect(await waitForRemotePath(relaunchedDevice)).toBe(
+    `/media/${recording.id}`,
+  );
 });

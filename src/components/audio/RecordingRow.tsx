@@ -1,5 +1,4 @@
 import { memo, type Dispatch, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -24,9 +23,6 @@ import { formatRecordingTitle, UPLOAD_STATE_LABELS } from './messages';
 import { PlayIndicator } from './PlayIndicator';
 import { UploadFailureBar } from './UploadFailureBar';
 
-/** Below this window width, in dp, the subtitle alone gives the upload state. */
-const MIN_WIDTH_FOR_ICON = 375;
-
 const UPLOAD_STATE_ICONS: Record<UploadState, LucideIcon> = {
   uploaded: CloudCheck,
   uploading: CloudUpload,
@@ -44,6 +40,7 @@ type RecordingRowProps = {
   today: LocalDate;
   isPlaying: boolean;
   dispatch: Dispatch<PlaybackAction>;
+  /** Adds a menu button, in place of the upload state's icon. */
   onOpenMenu?: (recording: Recording) => void;
 };
 
@@ -56,7 +53,6 @@ export const RecordingRow = memo(
     dispatch,
     onOpenMenu,
   }: RecordingRowProps): ReactElement => {
-    const { width, fontScale } = useWindowDimensions();
     const uploadState = useAppSelector(state =>
       selectUploadState(state, recording),
     );
@@ -87,7 +83,7 @@ export const RecordingRow = memo(
             />
           }
           value={
-            width / fontScale >= MIN_WIDTH_FOR_ICON && (
+            !onOpenMenu && (
               <Icon
                 icon={UPLOAD_STATE_ICONS[uploadState]}
                 color={hasFailed ? 'danger' : 'textSecondary'}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ACCENT_COLORS } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
 import type { PlaybackProps } from '@components/audio/PlaybackOutput';
 import { WaveformScrubber } from '@components/audio/WaveformScrubber';
@@ -13,6 +14,8 @@ import { TRACK_NAMES } from './trackNames';
 import { TrackSwitch } from './TrackSwitch';
 import { TransportControls } from './TransportControls';
 
+const TRACK_COLORS = [ACCENT_COLORS.cane, ACCENT_COLORS.teal];
+
 type PlayerCardProps = PlaybackProps & {
   onPickTrack: (trackIndex: number) => void;
 };
@@ -21,7 +24,7 @@ export const PlayerCard = ({
   onPickTrack,
   ...player
 }: PlayerCardProps): ReactElement => {
-  const { chartSeries, colors } = useTheme();
+  const { colors, mode } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { tracks } = player.playback;
   const isComparing = tracks.length === 2;
@@ -31,7 +34,9 @@ export const PlayerCard = ({
       <View>
         {tracks.map((track, trackIndex) => {
           const name = TRACK_NAMES[trackIndex];
-          const color = isComparing ? chartSeries[trackIndex] : colors.accent;
+          const color = isComparing
+            ? TRACK_COLORS[trackIndex][mode].accent
+            : colors.accent;
           const side = { name, color, onPress: () => onPickTrack(trackIndex) };
           return (
             <View key={track.recording.id}>

@@ -61,8 +61,12 @@ export const TrackHeader = ({
       onPress={side.onPress}
       style={styles.header}
     >
-      <View style={[styles.badge, { borderColor: side.color }]}>
-        <Typography variant="buttonCompact" maxFontSizeMultiplier={1.2}>
+      <View style={[styles.badge, { backgroundColor: side.color }]}>
+        <Typography
+          variant="buttonCompact"
+          color="onAccent"
+          maxFontSizeMultiplier={1.2}
+        >
           {side.name}
         </Typography>
       </View>
@@ -78,14 +82,14 @@ const createStyles = ({ radius, sizes, spacing }: Theme) =>
       alignItems: 'center',
       gap: spacing.sm,
       minHeight: sizes.touchTarget,
-      paddingTop: spacing.xs,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.xs,
     },
     badge: {
       alignItems: 'center',
       justifyContent: 'center',
       width: BADGE_SIZE,
       height: BADGE_SIZE,
-      borderWidth: 2.5,
       borderRadius: radius.pill,
     },
     description: {
