@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { countRecords, findRecord } from '@database/queries';
 import { deleteReed } from '@database/reedWrites';
@@ -15,6 +15,7 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { chooseOption } from '../support/sessions';
 
 const HOUR_SEC = 3600;
 const reed = buildReedRecord({ notes: 'Golden cane' });
@@ -26,9 +27,6 @@ const renderDetail = (records: RecordSet = {}, settings?: Partial<Settings>) =>
     settings,
     route: { name: 'ReedDetail', params: { reedId } },
   });
-
-const chooseOption = async (name: string) =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 
 describe('figures and tabs', () => {
   it('shows a dash for the average of an unplayed reed', async () => {

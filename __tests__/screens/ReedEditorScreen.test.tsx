@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/types/navigation';
 import { countRecords, findRecord } from '@database/queries';
@@ -15,6 +10,7 @@ import type { RecordSet } from '@domain/records';
 import { failNextWrite } from '../support/database';
 import { buildInstrument, buildReedRecord } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { chooseOption } from '../support/sessions';
 
 const reed = buildReedRecord({
   instrument: 'tenor_sax',
@@ -28,9 +24,6 @@ const renderEditor = (
   params?: RootStackParamList['ReedEditor'],
   records: RecordSet = params ? { reeds: [reed] } : {},
 ) => renderApp({ records, route: { name: 'ReedEditor', params } });
-
-const chooseOption = async (name: string) =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 
 const saveReed = async () => {
   await pressButton('Save reed');

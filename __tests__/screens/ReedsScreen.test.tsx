@@ -1,7 +1,6 @@
 import {
   fireEventAsync,
   screen,
-  userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
@@ -19,6 +18,7 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { chooseOption } from '../support/sessions';
 
 const DAY_MS = 86_400_000;
 
@@ -71,7 +71,7 @@ const findRow = async (label: string) => {
 
 const chooseFilter = async (filterName: string, optionName: string) => {
   await pressButton(filterName);
-  await userEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await chooseOption(optionName);
 };
 
 const runRowAction = async (label: string, actionName: string) =>

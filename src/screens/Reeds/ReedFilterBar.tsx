@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
 
+import { buildMouthpieceFilterOptions } from '@components/equipment/mouthpieceFilterOptions';
 import { FilterChip } from '@components/FilterChip';
 import type { Option } from '@components/option';
 import { ChipScroller } from '@components/reed/ChipScroller';
@@ -69,11 +70,6 @@ export const ReedFilterBar = ({
   const instrumentOptions = INSTRUMENT_TYPES.flatMap(type =>
     buildInstrumentOptions(type, reeds, equipment, filters.instrument),
   );
-  const mouthpieceOptions = equipment.mouthpieces.map(mouthpiece => ({
-    value: mouthpiece.id,
-    label: mouthpiece.name,
-    description: equipment.namesById.get(mouthpiece.instrumentId),
-  }));
 
   return (
     <ChipScroller>
@@ -88,13 +84,10 @@ export const ReedFilterBar = ({
       />
       <FilterChip
         label="Mouthpiece"
-        options={[
-          { value: null, label: 'All mouthpieces' },
-          ...mouthpieceOptions,
-        ]}
+        options={buildMouthpieceFilterOptions(equipment)}
         value={filters.mouthpieceId}
         addAction={
-          mouthpieceOptions.length === 0
+          equipment.mouthpieces.length === 0
             ? {
                 label: 'Add a mouthpiece',
                 onPress: () => navigation.navigate('Setup'),
