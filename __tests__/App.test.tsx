@@ -1,6 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { renderAsync, screen } from '@testing-library/react-native';
 
@@ -12,6 +10,7 @@ import { App } from '../App';
 import { createSqliteFactory } from './support/database';
 import { pressButton } from './support/renderApp';
 import { createTestServices } from './support/services';
+import { createTemporaryPath } from './support/temporaryDirectory';
 
 const DATABASE_ERROR_TITLE = 'Your journal didn’t open';
 
@@ -27,8 +26,7 @@ it('shows Welcome only until the player has passed it', async () => {
 });
 
 it('leaves a database file that will not open untouched', async () => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'reedwell-'));
-  const filePath = path.join(directory, 'corrupt.db');
+  const filePath = createTemporaryPath('corrupt.db');
   writeFileSync(filePath, 'not a database');
   const services = {
     ...createTestServices(),
@@ -39,7 +37,6 @@ it('leaves a database file that will not open untouched', async () => {
   await screen.findByText(DATABASE_ERROR_TITLE);
 
   expect(readFileSync(filePath, 'utf8')).toBe('not a database');
-  rmSync(directory, { recursive: true });
 });
 
 it('opens the journal when a retry succeeds', async () => {
