@@ -1,0 +1,44 @@
+import type { Adjustment } from '../records';
+
+import { ADJUSTMENT_COLUMNS } from './columns';
+import type { Importer } from './importer';
+import { resolveStartTime } from './timeValues';
+
+const getIdentity = ({ reedId, localDate, type }: Adjustment): unknown[] => [
+  reedId,
+  localDate,
+  type,
+];
+
+export const adjustmentImporter: Importer<
+  typeof ADJUSTMENT_COLUMNS,
+  Adjustment
+> = {
+  columns: ADJUSTMENT_COLUMNS,
+  idField: 'id',
+
+  buildRecord: (row, context) => {
+    const { localDate } = row.date;
+    const adjustedAt = resolveStartTime(row, 0, context.now);
+    const reed = context.resolveReed(row, localDate);
+    const record = {
+      ...context.createSyncFields(row.id),
+      reedId: reed.id,
+      type: row.type ?? 'other',
+      adjustedAt,
+      localDate,
+      notes: row.notes ?? '',
+    };
+    return { record, reedLabel: reed.label };
+  },
+
+  listDuplicateRules: () => [
+    {
+      getKeyValues: adjustment => [
+        ...getIdentity(adjustment),
+        adjustment.notes,
+      ],
+    },
+    { getKeyValues: getIdentity },
+  ],
+};

@@ -1,0 +1,109 @@
+import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
+import Papa from 'papaparse';
+
+import type { ReedRecord } from '../records';
+import { compareLabels } from '../text';
+
+import {
+  ADJUSTMENT_COLUMNS,
+  REED_COLUMNS,
+  SESSION_COLUMNS,
+  type AdjustmentRow,
+  type Columns,
+  type ReedReference,
+  type ReedRow,
+  type Row,
+  type SessionRow,
+  type SheetKind,
+} from './columns';
+import { FORMULA_PATTERN } from './formulaEscape';
+import type { Journal } from './journal';
+import { toTimeValues } from './timeValues';
+
+/** Without it, Excel reads the file in a legacy encoding and garbles accents. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+const formatRows = <C extends Columns>(columns: C, rows: Row<C>[]): string => {
+  const entries = Object.entries(columns);
+  const headers = entries.map(([, column]) => column.header);
+  const data = rows.map(row =>
+    entries.map(([field, { cell }]) =>
+      row[field] === null ? '' : cell.format(row[field]),
+    ),
+  );
+  const text = Papa.unparse([headers, ...data], {
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+};
+
+const indexById = <R extends { id: string }>(
+  records: R[],
+): Map<string | null, R> => new Map(records.map(record => [record.id, record]));
+
+const toReedReference = (reed: ReedRecord): ReedReference => ({
+  reedId: reed.id,
+  label: reed.label,
+  box: reed.box,
+  brand: reed.brand,
+  cut: reed.cut,
+  strength: reed.strength,
+  reedInstrument: reed.instrument,
+});
+
+const toReedRows = (journal: Journal): ReedRow[] => {
+  const instruments = indexById(journal.instruments);
+  return [...journal.reeds]
+    .sort((first, second) => compareLabels(first.label, second.label))
+    .map(reed => ({
+      ...toReedReference(reed),
+      instrumentName: instruments.get(reed.instrumentId)?.name ?? null,
+      openedOn: { localDate: reed.openedOn },
+      status: reed.retiredOn ? 'retired' : 'active',
+      retiredOn: reed.retiredOn,
+      retireReason: reed.retireReason,
+      notes: reed.notes,
+    }));
+};
+
+const toSessionRows = (journal: Journal): SessionRow[] => {
+  const reeds = keyBy(journal.reeds, 'id');
+  const instruments = indexById(journal.instruments);
+  const mouthpieces = indexById(journal.mouthpieces);
+  const sessions = journal.sessions.filter(({ endedAt }) => endedAt !== null);
+  return sortBy(sessions, 'startedAt').map(session => ({
+    ...toReedReference(reeds[session.reedId]),
+    ...toTimeValues(session.startedAt, session.localDate),
+    id: session.id,
+    durationSec: session.durationSec,
+    rating: session.rating,
+    instrumentName: instruments.get(session.instrumentId)?.name ?? null,
+    instrumentType: instruments.get(session.instrumentId)?.type ?? null,
+    mouthpieceName: mouthpieces.get(session.mouthpieceId)?.name ?? null,
+    notes: session.notes,
+  }));
+};
+
+const toAdjustmentRows = (journal: Journal): AdjustmentRow[] => {
+  const reeds = keyBy(journal.reeds, 'id');
+  return sortBy(journal.adjustments, 'adjustedAt').map(adjustment => ({
+    ...toReedReference(reeds[adjustment.reedId]),
+    ...toTimeValues(adjustment.adjustedAt, adjustment.localDate),
+    id: adjustment.id,
+    type: adjustment.type,
+    notes: adjustment.notes,
+  }));
+};
+
+/** Returns the CSV text of the records of `kind`. A running session is left out. */
+export const formatSheet = (kind: SheetKind, journal: Journal): string => {
+  switch (kind) {
+    case 'reeds':
+      return formatRows(REED_COLUMNS, toReedRows(journal));
+    case 'sessions':
+      return formatRows(SESSION_COLUMNS, toSessionRows(journal));
+    case 'adjustments':
+      return formatRows(ADJUSTMENT_COLUMNS, toAdjustmentRows(journal));
+  }
+};

@@ -1,0 +1,9 @@
+import { normalizeName } from '../reedMake';
+
+/** Ignores case, spacing and how an accent is encoded. */
+export const toNameKey = (name: string): string =>
+  normalizeName(name.normalize());
+
+/** As `toNameKey`, but also ignores punctuation. */
+export const toWordKey = (text: string): string =>
+  toNameKey(text).replace(/[-_.:?*/()[\]]/g, '');

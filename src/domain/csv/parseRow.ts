@@ -1,0 +1,58 @@
+import truncate from 'lodash/truncate';
+
+import type { SheetFormats } from './cellTypes';
+import type { Column, Columns, Row } from './columns';
+import { RowError } from './errors';
+import type { ColumnMatch } from './matchColumns';
+import { getCellText, type SheetRow } from './parseSheet';
+
+export type SheetLayout = SheetFormats &
+  Pick<ColumnMatch, 'indexByField'> & { headers: string[] };
+
+const NO_VALUE = /^([-–—?]|n\/?a)$/i;
+
+const parseCell = (
+  text: string,
+  { cell, isRequired }: Column,
+  context: SheetFormats & { header: string },
+): unknown => {
+  if (text === '') {
+    if (isRequired) {
+      throw new RowError(`${context.header} is empty.`);
+    }
+    return null;
+  }
+  const value = cell.parse(text, context);
+  if (value === null && (isRequired || !NO_VALUE.test(text))) {
+    throw new RowError(
+      `${context.header} “${truncate(text, { omission: '…' })}” ${cell.errorText}.`,
+    );
+  }
+  return value;
+};
+
+/** The returned function throws `RowError` for a row's first invalid cell. */
+export const createRowParser = <C extends Columns>(
+  columns: C,
+  { headers, indexByField, ...formats }: SheetLayout,
+): ((row: SheetRow) => Row<C>) => {
+  const fields = Object.entries(columns).map(([field, column]) => {
+    const index: number | undefined = indexByField[field];
+    const header = headers[index] || column.header;
+    return { field, column, index, context: { ...formats, header } };
+  });
+
+  return row => {
+    if (row.cells.slice(headers.length).some(cell => cell.trim() !== '')) {
+      throw new RowError(
+        'This row has more cells than there are column names. Look for a stray comma.',
+      );
+    }
+    const values: Record<string, unknown> = {};
+    for (const { field, column, index, context } of fields) {
+      const text = index === undefined ? '' : getCellText(row, index);
+      values[field] = parseCell(text, column, context);
+    }
+    return values as Row<C>;
+  };
+};

@@ -1,0 +1,114 @@
+import type { LocalDate, ReedRecord } from '../records';
+import { normalizeStrength } from '../reedMake';
+
+import type { ReedReference } from './columns';
+import { RowError } from './errors';
+import type { ImportContext } from './importContext';
+import { toNameKey } from './matchKeys';
+import { createNameIndex } from './nameIndex';
+
+/** Finds the reed that a row refers to, and creates it if the journal lacks it. */
+export type ReedResolver = {
+  /** Copies of the stored reeds, followed by the created reeds. */
+  reeds: ReedRecord[];
+  /** Throws `RowError` when `reference` fits several reeds on `date`. */
+  resolveReed: (reference: ReedReference, date: LocalDate) => ReedRecord;
+};
+
+/** The fields that tell apart reeds with the same label. */
+const DETAIL_FIELDS = ['box', 'brand', 'cut', 'strength'] as const;
+
+type ReedDetails = Record<(typeof DETAIL_FIELDS)[number], string | null>;
+
+/** A detail that either side leaves blank is no conflict. */
+export const hasCompatibleDetails = (
+  first: ReedDetails,
+  second: ReedDetails,
+): boolean =>
+  DETAIL_FIELDS.every(field => {
+    const firstText = first[field];
+    const secondText = second[field];
+    const toKey = field === 'strength' ? normalizeStrength : toNameKey;
+    return !firstText || !secondText || toKey(firstText) === toKey(secondText);
+  });
+
+/** An active reed with only what `reference` says about it. */
+export const buildReferencedReed = (
+  reference: ReedReference,
+  openedOn: LocalDate,
+  context: ImportContext,
+): ReedRecord => ({
+  ...context.createSyncFields(reference.reedId),
+  label: reference.label,
+  instrument:
+    reference.reedInstrument ?? context.getFallbackInstrument(reference.label),
+  instrumentId: null,
+  brand: reference.brand ?? '',
+  cut: reference.cut ?? '',
+  strength: reference.strength ?? '',
+  box: reference.box ?? '',
+  openedOn,
+  routineId: null,
+  isBreakInSkipped: false,
+  retiredOn: null,
+  retireReason: null,
+  notes: '',
+  createdAt: context.now,
+});
+
+const isInUseOn = (reed: ReedRecord, date: LocalDate): boolean =>
+  reed.openedOn <= date && (reed.retiredOn === null || date <= reed.retiredOn);
+
+const selectReed = (
+  reedsWithLabel: ReedRecord[],
+  reference: ReedReference,
+  date: LocalDate,
+): ReedRecord | undefined => {
+  const candidates = reedsWithLabel.filter(
+    reed =>
+      reed.instrument === (reference.reedInstrument ?? reed.instrument) &&
+      hasCompatibleDetails(reed, reference),
+  );
+  if (candidates.length <= 1) {
+    return candidates[0];
+  }
+  const reedsInUse = candidates.filter(reed => isInUseOn(reed, date));
+  if (reedsInUse.length !== 1) {
+    throw new RowError(
+      `${candidates.length} reeds are labelled “${reference.label}”. Add a Box or Instrument column to say which.`,
+    );
+  }
+  return reedsInUse[0];
+};
+
+export const createReedResolver = (context: ImportContext): ReedResolver => {
+  const index = createNameIndex(
+    context.journal.reeds.map(reed => ({ ...reed })),
+    reed => reed.label,
+  );
+  const reedsById = new Map(index.records.map(reed => [reed.id, reed]));
+
+  const resolveReed = (
+    reference: ReedReference,
+    date: LocalDate,
+  ): ReedRecord => {
+    const knownReed = reference.reedId
+      ? reedsById.get(reference.reedId)
+      : selectReed(index.listByName(reference.label), reference, date);
+    const reed =
+      knownReed ??
+      index.addRecord(buildReferencedReed(reference, date, context));
+    reedsById.set(reed.id, reed);
+
+    // Once a row says that the reed is from box A, a row from box B is another reed.
+    for (const field of DETAIL_FIELDS) {
+      reed[field] ||= reference[field] ?? '';
+    }
+    if (date < reed.openedOn) {
+      reed.openedOn = date;
+    }
+    return reed;
+  };
+
+  return { reeds: index.records, resolveReed };
+};

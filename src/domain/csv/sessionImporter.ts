@@ -1,0 +1,75 @@
+import type { Session } from '../records';
+import { getDurationError, toDurationFields } from '../session';
+
+import { SESSION_COLUMNS } from './columns';
+import { RowError } from './errors';
+import type { Importer } from './importer';
+import { resolveStartTime } from './timeValues';
+
+const getIdentity = ({
+  reedId,
+  localDate,
+  durationSec,
+}: Session): unknown[] => [reedId, localDate, durationSec];
+
+export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
+  columns: SESSION_COLUMNS,
+  idField: 'id',
+
+  buildRecord: (row, context) => {
+    const { durationSec, instrumentName, mouthpieceName } = row;
+    const { localDate } = row.date;
+    const startedAt = resolveStartTime(row, durationSec, context.now);
+    const durationError = getDurationError(startedAt, durationSec, context.now);
+    // A timer that was stopped at once exports a session of zero seconds.
+    if (durationError && !(row.id && durationSec === 0)) {
+      throw new RowError(durationError);
+    }
+
+    const instrumentType =
+      row.instrumentType ??
+      (instrumentName ? context.findInstrumentType(instrumentName) : null);
+    const reed = context.resolveReed(
+      { ...row, reedInstrument: row.reedInstrument ?? instrumentType },
+      localDate,
+    );
+    const instrument = instrumentName
+      ? context.resolveInstrument(
+          instrumentName,
+          instrumentType ?? reed.instrument,
+        )
+      : context.resolveDefaultInstrument(reed);
+
+    const record = {
+      ...context.createSyncFields(row.id),
+      ...toDurationFields(startedAt, durationSec),
+      reedId: reed.id,
+      instrumentId: instrument.id,
+      mouthpieceId: mouthpieceName
+        ? context.resolveMouthpiece(mouthpieceName, instrument.id).id
+        : null,
+      startedAt,
+      localDate,
+      isBreakIn: false,
+      routineId: null,
+      stepIndex: null,
+      stepCount: null,
+      targetDurationSec: null,
+      rating: row.rating,
+      notes: row.notes ?? '',
+    };
+    return { record, reedLabel: reed.label };
+  },
+
+  // The start is left out: the same row gives another one in another time zone.
+  listDuplicateRules: () => [
+    {
+      getKeyValues: session => [
+        ...getIdentity(session),
+        session.rating,
+        session.notes,
+      ],
+    },
+    { getKeyValues: getIdentity },
+  ],
+};

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@components/ListGroup';
+import { ListRow } from '@components/ListRow';
+import { Screen } from '@components/Screen';
+import type { ImportAnswers, ImportQuestion } from '@domain/csv/resolveFormats';
+
+import { describeQuestion } from './describeQuestion';
+import { StepHeading } from './StepHeading';
+
+type QuestionStepProps = {
+  question: ImportQuestion;
+  onAnswer: (answer: ImportAnswers) => void;
+  onBack: () => void;
+};
+
+export const QuestionStep = ({
+  question,
+  onAnswer,
+  onBack,
+}: QuestionStepProps): ReactElement => {
+  const { choices, ...heading } = describeQuestion(question);
+  return (
+    <Screen title="Import" onBack={onBack}>
+      <StepHeading {...heading} />
+      <ListGroup>
+        {choices.map(({ answer, ...text }) => (
+          <ListRow
+            key={text.title}
+            {...text}
+            hasChevron
+            onPress={() => onAnswer(answer)}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+};
