@@ -39,7 +39,7 @@ export const WelcomeScreen = ({
               align="center"
               style={styles.caption}
             >
-              Sign in to back up your journal. Free, with no ads.
+              Sign in to back up your journal. Free,&nbsp;with&nbsp;no&nbsp;ads.
             </Typography>
             <Button
               icon={Mail}

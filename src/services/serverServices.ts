@@ -45,7 +45,7 @@ type ServerLifecycle = {
 export const createServerServices = (
   core: CoreRuntime,
 ): ServerServices & ServerLifecycle => {
-  const { services, database, store } = core;
+  const { services, store } = core;
   const authApi = createAuthApi(services.apiUrl);
   const auth = createAuthSessionManager(core, authApi);
   const api = createApiClient(services.apiUrl, auth);
@@ -67,7 +67,7 @@ export const createServerServices = (
 
   const startAutomaticSync = (): Unsubscribe => {
     const syncSubscription = observeWhileSyncable(
-      observeSyncTriggers(database, serverEvents),
+      observeSyncTriggers(core, serverEvents),
     ).subscribe(sync.requestSync);
     const profileSubscription = observeWhileSyncable(serverEvents)
       .pipe(filter(event => event.type === 'ready'))

@@ -10,6 +10,8 @@ export type RestoredCounts = {
 
 type BackupState = {
   syncStatus: 'idle' | 'running' | 'failed';
+  /** Syncs that have failed since the last completed one. */
+  failureCount: number;
   /** False until this device has pulled the whole backup once. */
   isRestored: boolean;
   /** What the restore has pulled since launch. */
@@ -21,6 +23,7 @@ type BackupState = {
 
 const initialState: BackupState = {
   syncStatus: 'idle',
+  failureCount: 0,
   isRestored: false,
   restoredCounts: { reeds: 0, sessions: 0, recordings: 0 },
   lastSyncedAt: null,
@@ -59,12 +62,14 @@ export const backupSlice = createSlice({
       ...state,
       ...action.payload,
       syncStatus: 'idle',
+      failureCount: 0,
     }),
     syncAborted: state => {
       state.syncStatus = 'idle';
     },
     syncFailed: state => {
       state.syncStatus = 'failed';
+      state.failureCount += 1;
     },
   },
 });

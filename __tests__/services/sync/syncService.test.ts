@@ -1,8 +1,11 @@
 import { AppState } from 'react-native';
 
+import { NEVER, skip } from 'rxjs';
+
 import { countRecords } from '@database/queries';
 import { startSession, stopSession } from '@database/runningSession';
 import { updateRecord } from '@database/writes';
+import { observeSyncTriggers } from '@services/sync/syncTriggers';
 
 import {
   createFakeServer,
@@ -108,6 +111,21 @@ describe('a failed sync', () => {
     await phone.sync.syncNow();
 
     expect(await countPendingChanges(phone)).toBe(0);
+  });
+
+  it('is repeated after a delay', async () => {
+    await failPhoneEdit();
+    const onTrigger = jest.fn();
+    jest.useFakeTimers();
+
+    const subscription = observeSyncTriggers(phone, NEVER)
+      .pipe(skip(1))
+      .subscribe(onTrigger);
+    jest.advanceTimersByTime(300_000);
+    subscription.unsubscribe();
+    jest.useRealTimers();
+
+    expect(onTrigger).toHaveBeenCalledTimes(1);
   });
 
   it('stores a pulled edit once the disk has space again', async () => {

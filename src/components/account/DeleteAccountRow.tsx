@@ -39,7 +39,7 @@ export const DeleteAccountRow = (): ReactElement => {
       <BottomSheet
         isVisible={isSheetVisible}
         title="Delete your account?"
-        message="Your journal and recordings will be deleted from your backup and from this phone. Your community posts will stay, under “Deleted player”."
+        message="Your journal and recordings will be deleted from your backup and this phone. Your posts will stay, under “Deleted player”."
         onClose={closeSheet}
         footer={
           <>

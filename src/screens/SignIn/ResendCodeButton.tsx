@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import type { Theme } from '@/theme/theme';
 import { Button } from '@components/Button';
+import { Typography } from '@components/Typography';
 import type { Timestamp } from '@domain/records';
 import { useCurrentTime } from '@hooks/useCurrentTime';
+import { useThemedStyles } from '@hooks/useTheme';
 import { formatClock } from '@utils/formatDuration';
 
 const RESEND_DELAY_SEC = 30;
@@ -19,21 +23,26 @@ export const ResendCodeButton = ({
   isBusy,
   onPress,
 }: ResendCodeButtonProps): ReactElement => {
+  const styles = useThemedStyles(createStyles);
   const now = useCurrentTime(TICK_INTERVAL_MS);
   const elapsedSec = Math.max(0, Math.round((now - sentAt) / 1000));
   const remainingSec = RESEND_DELAY_SEC - elapsedSec;
 
-  return (
+  return remainingSec > 0 ? (
+    <Typography color="textSecondary" align="center" style={styles.countdown}>
+      {`You can ask for a new code in ${formatClock(remainingSec)}`}
+    </Typography>
+  ) : (
     <Button
       variant="text"
-      label={
-        remainingSec > 0
-          ? `Send a new code in ${formatClock(remainingSec)}`
-          : 'Send a new code'
-      }
-      isDisabled={remainingSec > 0}
+      label="Send a new code"
       isBusy={isBusy}
       onPress={onPress}
     />
   );
 };
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    countdown: { paddingVertical: spacing.lg, fontVariant: ['tabular-nums'] },
+  });

@@ -20,7 +20,7 @@ import { formatInteger } from '@utils/formatNumber';
 const CONTENT_BY_STATUS = {
   running: {
     title: 'Restoring your journal',
-    message: 'Your reeds and sessions are on their way back.',
+    message: 'Everything is on its way back.',
   },
   offline: {
     icon: CloudOff,

@@ -54,7 +54,7 @@ export const SignInCodeScreen = ({
     <Screen onBack={navigation.goBack}>
       <SignInHeading
         title="Check your email"
-        message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+        message={`We sent a 6-digit code to ${email}. It works for 10\u00a0minutes.`}
       />
       <LoginCodeInput
         code={code}

@@ -15,7 +15,7 @@ const describeCause = (error: unknown): string => {
   }
   switch (error.code) {
     case 'invalid_code':
-      return 'Check the code in the latest email, or send a new one.';
+      return 'That code is wrong or has expired.';
     case 'invalid_request':
       return 'Check your email address.';
     case 'rate_limited': {
@@ -27,7 +27,7 @@ const describeCause = (error: unknown): string => {
     }
     case 'network_error':
     case 'timeout':
-      return 'Reedwell couldn’t be reached. Check your connection.';
+      return 'Check your internet connection.';
     default:
       return 'Reedwell isn’t available right now.';
   }

@@ -1,6 +1,5 @@
 import attempt from 'lodash/attempt';
 import noop from 'lodash/noop';
-import random from 'lodash/random';
 import {
   combineLatest,
   EMPTY,
@@ -15,6 +14,7 @@ import {
 import type { ServerEvent, SubscribeMessage } from '@api/generated/types.gen';
 import { zServerEvent } from '@api/generated/zod.gen';
 import { observeState } from '@store/observeState';
+import { getBackoffDelayMs } from '@utils/getBackoffDelayMs';
 
 import type { AuthSessionManager } from '../account/authSessionManager';
 import { observeIsForeground } from '../observeIsForeground';
@@ -22,17 +22,7 @@ import type { CoreRuntime } from '../runtime';
 
 const TOKEN_REFUSED_CLOSE_CODE = 4401;
 const READY_TIMEOUT_MS = 15_000;
-const BASE_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 60_000;
-
-/** Randomised, so that devices do not all reconnect at once after an outage. */
-const getReconnectDelayMs = (failureCount: number): number => {
-  const delayMs = Math.min(
-    BASE_RECONNECT_DELAY_MS * 2 ** (failureCount - 1),
-    MAX_RECONNECT_DELAY_MS,
-  );
-  return random(delayMs / 2, delayMs);
-};
+const RECONNECT_BACKOFF = { initialMs: 1000, maxMs: 60_000 };
 
 /** The events of one connection. It ends with an error when the socket closes. */
 const observeSocket = (
@@ -75,7 +65,8 @@ export const createServerEvents = (
   const reconnectingSocket = observeSocket(services.apiUrl, auth).pipe(
     timeout({ first: READY_TIMEOUT_MS }),
     retry({
-      delay: (_error, failureCount) => timer(getReconnectDelayMs(failureCount)),
+      delay: (_error, failureCount) =>
+        timer(getBackoffDelayMs(failureCount, RECONNECT_BACKOFF)),
       resetOnSuccess: true,
     }),
   );

@@ -12,7 +12,7 @@ import { applyChanges } from './applyChanges';
 import { encodeChanges } from './wireFormat';
 
 /** The largest valid record has 184 kB, so a chunk fits in a push of 48 MB. */
-export const PUSH_CHUNK_SIZE = 250;
+const PUSH_CHUNK_SIZE = 250;
 
 type SyncContext = {
   database: Database;
