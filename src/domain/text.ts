@@ -12,9 +12,12 @@ const labelCollator = new Intl.Collator('en', {
 
 export const countCodePoints = (text: string): number => [...text].length;
 
-/** Removes the characters that SQLite and PostgreSQL cannot store as text. */
+/** Removes what SQLite and PostgreSQL cannot store, and unifies line endings. */
 export const sanitizeText = (text: string): string =>
-  text.replaceAll('\u0000', '').replace(UNPAIRED_SURROGATES, '');
+  text
+    .replaceAll('\u0000', '')
+    .replace(UNPAIRED_SURROGATES, '')
+    .replace(/\r\n?/g, '\n');
 
 /** Natural order: `#2` sorts before `#10`. */
 export const compareLabels = (first: string, second: string): number =>

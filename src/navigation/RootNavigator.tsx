@@ -13,6 +13,7 @@ import { useReduceMotion } from '@hooks/useReduceMotion';
 import { AdjustmentEditorScreen } from '@screens/AdjustmentEditor/AdjustmentEditorScreen';
 import { AlertsScreen } from '@screens/AlertsScreen';
 import { BlockedAuthorsScreen } from '@screens/BlockedAuthorsScreen';
+import { ExportImportScreen } from '@screens/ExportImport/ExportImportScreen';
 import { RecordingsScreen } from '@screens/Recordings/RecordingsScreen';
 import { ReedDetailScreen } from '@screens/ReedDetail/ReedDetailScreen';
 import { ReedEditorScreen } from '@screens/ReedEditor/ReedEditorScreen';
@@ -79,6 +80,7 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
               name="BlockedAuthors"
               component={BlockedAuthorsScreen}
             />
+            <Stack.Screen name="ExportImport" component={ExportImportScreen} />
             {/* Cards, not native modals, which would cover the app's toasts. */}
             <Stack.Group
               screenOptions={{

@@ -6,6 +6,7 @@ import { Screen } from '@components/Screen';
 
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
 import { PlayingSection } from './PlayingSection';
 
 export const SettingsScreen = (): ReactElement => (
@@ -13,6 +14,7 @@ export const SettingsScreen = (): ReactElement => (
     <BackupStatusCard />
     <AppearanceSection />
     <PlayingSection />
+    <DataSection />
     <CommunitySettingsSection />
     <AccountSection />
   </Screen>
