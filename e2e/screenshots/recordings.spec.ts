@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import type { ServerHandle } from '../../dev/apiClient';
-
 import {
   compareWithReed,
   getRecordingRows,

@@ -40,6 +40,10 @@ export class AudioRecorder {
     AudioRecorder.latest = this;
   }
 
+  static isRecordingOngoing() {
+    return AudioRecorder.latest.segment !== null;
+  }
+
   enableFileOutput(options: FileOptions) {
     this.options = options;
     return SUCCESS;

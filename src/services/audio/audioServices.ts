@@ -68,6 +68,7 @@ export const startAudioServices = async (
     )
     .subscribe(refreshLocalFiles);
   subscription.add(uploads.dispose);
+  subscription.add(recording.releaseMicrophone);
   subscription.add(
     await mirrorQuery(
       core,

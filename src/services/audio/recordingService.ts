@@ -1,15 +1,13 @@
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import { v4 as createUuid } from 'uuid';
 
-import {
-  findByteLimit,
-  MAX_RECORDING_SEC,
-} from '@domain/audio/recordingLimits';
+import { findByteLimit } from '@domain/audio/recordingLimits';
 import type { CoreRuntime } from '@services/runtime';
 import { recordingChanged, type RecordingNotice } from '@store/recordingSlice';
 import { createTaskQueue } from '@utils/createTaskQueue';
 import { logError } from '@utils/logError';
 
+import { createCaptureListener } from './captureListener';
 import { saveDraft } from './drafts';
 import {
   loadDrafts,
@@ -18,10 +16,7 @@ import {
   type RecordingDraft,
 } from './draftStorage';
 import { createLevelMeter, type LevelMeter } from './levelMeter';
-import type { CaptureListener } from './types';
-
-/** Counted in recorded audio: Android suspends timers while locked. */
-const CHECKPOINT_INTERVAL_SEC = 5;
+import type { CaptureListener, Recorder } from './types';
 
 /** No method rejects: each reports a failure as the store's `notice`. */
 export type RecordingService = {
@@ -31,7 +26,12 @@ export type RecordingService = {
   stopRecording: () => Promise<void>;
   /** Saves what a terminated process or a failed save left behind. */
   recoverRecordings: () => Promise<void>;
+  /** Ends any capture, and leaves its draft for the next runtime to recover. */
+  releaseMicrophone: () => Promise<void>;
 };
+
+/** A recorder outlives the runtime when Android destroys the activity. */
+const getTaskQueue = memoize((_recorder: Recorder) => createTaskQueue());
 
 export const createRecordingService = (
   core: CoreRuntime,
@@ -40,7 +40,7 @@ export const createRecordingService = (
   const { store, services } = core;
   const { recorder, mediaFiles } = services.audio;
   const levelMeter = createLevelMeter();
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = getTaskQueue(recorder);
   let activeDraft: RecordingDraft | null = null;
 
   const setIdle = (notice: RecordingNotice | null): void => {
@@ -48,17 +48,22 @@ export const createRecordingService = (
   };
 
   const runTask = (
-    task: () => Promise<void>,
-    failureNotice: RecordingNotice,
+    task: () => Promise<unknown>,
+    failureNotice: RecordingNotice = 'saveFailed',
   ): Promise<void> =>
-    enqueueTask(() =>
-      task().catch(error => {
-        logError(`Recording task ended with ${failureNotice}`, error);
-        setIdle(failureNotice);
-      }),
-    );
+    enqueueTask(async () => {
+      try {
+        await task();
+      } catch (error) {
+        logError('A recording task failed', error);
+        // A failed checkpoint leaves the capture running.
+        if (!activeDraft) {
+          setIdle(failureNotice);
+        }
+      }
+    });
 
-  const storeCheckpoint = async (
+  const storeMeasurements = async (
     draft: RecordingDraft,
   ): Promise<RecordingDraft> => {
     const measuredDraft = { ...draft, ...levelMeter.getMeasurements() };
@@ -68,10 +73,11 @@ export const createRecordingService = (
     return measuredDraft;
   };
 
-  const endCapture = async (notice: RecordingNotice | null): Promise<void> => {
+  /** Resolves to null when no capture was running. */
+  const endCapture = async (): Promise<RecordingDraft | null> => {
     const draft = activeDraft;
     if (!draft) {
-      return;
+      return null;
     }
     activeDraft = null;
     store.dispatch(recordingChanged({ status: 'saving' }));
@@ -79,56 +85,40 @@ export const createRecordingService = (
     await recorder
       .stopCapture()
       .catch(error => logError('Stopping the capture failed', error));
-    const isSaved = await saveDraft(core, await storeCheckpoint(draft));
-    await refreshLocalFiles();
-    setIdle(isSaved ? notice : 'unrecoverable');
+    return storeMeasurements(draft);
+  };
+
+  const saveCapture = async (notice: RecordingNotice | null): Promise<void> => {
+    const draft = await endCapture();
+    if (draft) {
+      const isSaved = await saveDraft(core, draft);
+      await refreshLocalFiles();
+      setIdle(isSaved ? notice : 'unrecoverable');
+    }
+  };
+
+  const runCheckpoint = async (draft: RecordingDraft): Promise<void> => {
+    await storeMeasurements(draft);
+    const limit = findByteLimit(
+      await recorder.getCapturedBytes(draft.id),
+      await mediaFiles.getFreeBytes(),
+    );
+    if (limit) {
+      await saveCapture(limit);
+    }
   };
 
   const createListener = (draft: RecordingDraft): CaptureListener => {
-    let nextCheckpointSec = 1;
-    const stopWithNotice = once((notice: RecordingNotice) => {
-      if (activeDraft === draft) {
-        runTask(() => endCapture(notice), 'saveFailed');
-      }
-    });
-
-    const runCheckpoint = async (): Promise<void> => {
-      if (activeDraft !== draft) {
-        return;
-      }
-      await storeCheckpoint(draft);
-      const limit = findByteLimit(
-        await recorder.getCapturedBytes(draft.id),
-        await mediaFiles.getFreeBytes(),
-      );
-      if (limit) {
-        stopWithNotice(limit);
-      }
-    };
-
-    return {
-      onSamples: (samples, sampleRate) => {
-        levelMeter.addSamples(samples, sampleRate);
-        const elapsedSec = levelMeter.getElapsedSec();
-        if (elapsedSec >= MAX_RECORDING_SEC) {
-          stopWithNotice('durationLimit');
-        } else if (elapsedSec >= nextCheckpointSec) {
-          nextCheckpointSec = elapsedSec + CHECKPOINT_INTERVAL_SEC;
-          enqueueTask(runCheckpoint).catch(error =>
-            logError('Checking the recording limits failed', error),
-          );
-        }
-      },
+    const runIfActive = (task: () => Promise<void>): Promise<void> =>
+      runTask(async () => activeDraft === draft && task());
+    return createCaptureListener(levelMeter, {
+      onCheckpoint: () => runIfActive(() => runCheckpoint(draft)),
+      onStopRequest: notice => runIfActive(() => saveCapture(notice)),
       onPauseChange: isPaused =>
         store.dispatch(
           recordingChanged({ status: isPaused ? 'paused' : 'recording' }),
         ),
-      onInterruption: () => stopWithNotice('interrupted'),
-      onError: error => {
-        logError(`Capture of recording ${draft.id} failed`, error);
-        stopWithNotice('captureFailed');
-      },
-    };
+    });
   };
 
   const beginCapture = async (): Promise<void> => {
@@ -154,15 +144,14 @@ export const createRecordingService = (
       recordedAt: Date.now(),
     };
     await storeDraft(services.keyValueStorage, draft);
-    activeDraft = draft;
     try {
       await recorder.startCapture(draft.id, createListener(draft));
     } catch (error) {
-      activeDraft = null;
       await mediaFiles.deleteFile(draft.id);
       await removeDraft(services.keyValueStorage, draft.id);
       throw error;
     }
+    activeDraft = draft;
     store.dispatch(recordingChanged({ status: 'recording' }));
   };
 
@@ -186,7 +175,8 @@ export const createRecordingService = (
   return {
     levelMeter,
     startRecording: () => runTask(beginCapture, 'startFailed'),
-    stopRecording: () => runTask(() => endCapture(null), 'saveFailed'),
-    recoverRecordings: () => runTask(saveAbandonedDrafts, 'saveFailed'),
+    stopRecording: () => runTask(() => saveCapture(null)),
+    recoverRecordings: () => runTask(saveAbandonedDrafts),
+    releaseMicrophone: () => runTask(endCapture),
   };
 };

@@ -46,10 +46,8 @@ beforeEach(() => {
 const launchApp = (services: Services) =>
   createTestRuntime({ ...services, audio: createNativeAudioDevices() });
 
-const relaunchApp = (runtime: Runtime) => {
-  runtime.dispose();
-  return launchApp(runtime.services);
-};
+/** As after a kill, `runtime` gets no chance to clean up. */
+const relaunchApp = (runtime: Runtime) => launchApp(runtime.services);
 
 const launchWithSession = async () => {
   const databasePath = path.join(databaseDirectory, `${randomUUID()}.db`);
@@ -303,6 +301,16 @@ describe('on Android', () => {
     await audio.stopRecording();
 
     expect(RecordingNotificationManager.hide).toHaveBeenCalledTimes(1);
+  });
+
+  test('destroying the activity loses no audio', async () => {
+    const { dispose, services } = await recordAudio(20);
+
+    dispose();
+    const runtime = await createTestRuntime(services);
+
+    const { recordings } = await waitForRecovery(runtime);
+    expect(recordings).toMatchObject([{ durationSec: 20 }]);
   });
 
   test('Pause in the notification shows in the app', async () => {

@@ -1,6 +1,10 @@
 import { exists, stat } from '@dr.pogodin/react-native-fs';
 import sumBy from 'lodash/sumBy';
-import { concatAudioFiles, getAudioDuration } from 'react-native-audio-api';
+import {
+  AudioRecorder,
+  concatAudioFiles,
+  getAudioDuration,
+} from 'react-native-audio-api';
 
 import type { AudioFileInfo } from '@services/audio/types';
 
@@ -50,6 +54,10 @@ const writeMediaFile = async (recordingId: string): Promise<void> => {
 export const joinSegments = async (
   recordingId: string,
 ): Promise<AudioFileInfo | null> => {
+  // A capture can outlive a reload of the JavaScript.
+  if (AudioRecorder.isRecordingOngoing()) {
+    throw new Error(`Cannot join recording ${recordingId} during a capture`);
+  }
   const mediaPath = getMediaPath(recordingId);
   if (!(await exists(mediaPath))) {
     await writeMediaFile(recordingId);
