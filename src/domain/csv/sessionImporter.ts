@@ -1,5 +1,5 @@
 import type { Session } from '../records';
-import { getDurationError, toDurationFields } from '../session';
+import { getDurationError, getEndTimeError } from '../session';
 
 import { SESSION_COLUMNS } from './columns';
 import { RowError } from './errors';
@@ -20,10 +20,12 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
     const { durationSec, instrumentName, mouthpieceName } = row;
     const { localDate } = row.date;
     const startedAt = resolveStartTime(row, durationSec, context.now);
-    const durationError = getDurationError(startedAt, durationSec, context.now);
+    const endedAt = startedAt + durationSec * 1000;
+    const timingError =
+      getDurationError(durationSec) ?? getEndTimeError(endedAt, context.now);
     // A timer that was stopped at once exports a session of zero seconds.
-    if (durationError && !(row.id && durationSec === 0)) {
-      throw new RowError(durationError);
+    if (timingError && !(row.id && durationSec === 0)) {
+      throw new RowError(timingError);
     }
 
     const instrumentType =
@@ -42,13 +44,14 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
 
     const record = {
       ...context.createSyncFields(row.id),
-      ...toDurationFields(startedAt, durationSec),
       reedId: reed.id,
       instrumentId: instrument.id,
       mouthpieceId: mouthpieceName
         ? context.resolveMouthpiece(mouthpieceName, instrument.id).id
         : null,
       startedAt,
+      endedAt,
+      durationSec,
       localDate,
       isBreakIn: false,
       routineId: null,
