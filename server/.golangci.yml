@@ -34,6 +34,9 @@ linters:
     presets:
       - std-error-handling
     rules:
+      # Tests use seeded random numbers, and their own files and servers.
+      - path: _test\.go
+        linters: [gosec]
       # The routes are documented in api/openapi.yaml.
       - path: internal/httpapi/
         linters: [revive]

@@ -10,7 +10,9 @@ import (
 	"reedwell/server/internal/database"
 )
 
-func setModerator(ctx context.Context, environment map[string]string, output io.Writer, email string, isModerator bool) error {
+func setModerator(
+	ctx context.Context, environment map[string]string, output io.Writer, email string, isModerator bool,
+) error {
 	settings, err := config.LoadDatabase(environment)
 	if err != nil {
 		return err

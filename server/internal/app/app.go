@@ -60,7 +60,13 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Secret:                 []byte(settings.JWTSecret),
 		LoginCodesPerIPPerHour: settings.LoginCodesPerIPPerHour,
 	}
-	mediaService := &media.Service{DB: db, Storage: storage, Events: broker, Now: now, QuotaBytes: settings.MediaQuotaBytes}
+	mediaService := &media.Service{
+		DB:         db,
+		Storage:    storage,
+		Events:     broker,
+		Now:        now,
+		QuotaBytes: settings.MediaQuotaBytes,
+	}
 	gateway := events.NewGateway(broker, authService.IdentifySubscriber, logger)
 
 	router, err := httpapi.NewRouter(&httpapi.Handlers{

@@ -77,7 +77,9 @@ func whereVisibleTo(viewer account.Account) func(*gorm.DB) *gorm.DB {
 			db = db.Where("NOT posts.hidden")
 		}
 		if viewer.ID != uuid.Nil {
-			db = db.Where("NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ? AND blocks.author_id = posts.author_id)", viewer.ID)
+			db = db.Where(`NOT EXISTS (
+				SELECT FROM blocks WHERE blocks.blocker_id = ? AND blocks.author_id = posts.author_id
+			)`, viewer.ID)
 		}
 		return db
 	}

@@ -60,7 +60,9 @@ func (s *Service) ReportPost(ctx context.Context, reporter account.Account, post
 
 // ListReports returns the posts that have open reports. Like the methods below, it returns
 // apperror.ErrForbidden unless actor is a moderator.
-func (s *Service) ListReports(ctx context.Context, actor account.Account, request PageRequest) (Page[ReportedPost], error) {
+func (s *Service) ListReports(
+	ctx context.Context, actor account.Account, request PageRequest,
+) (Page[ReportedPost], error) {
 	if !actor.IsModerator {
 		return Page[ReportedPost]{}, errNotModerator
 	}

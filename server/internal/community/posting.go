@@ -26,7 +26,9 @@ var (
 // CreateThread starts a thread and returns its first post, whose id is also the thread's. Repeating
 // the call with the same id returns the stored post. Above the limit of posts an hour, it returns a
 // *ratelimit.ExceededError.
-func (s *Service) CreateThread(ctx context.Context, author account.Account, id uuid.UUID, title, body string) (Post, error) {
+func (s *Service) CreateThread(
+	ctx context.Context, author account.Account, id uuid.UUID, title, body string,
+) (Post, error) {
 	title, err := plaintext.TrimRequired("title", title)
 	if err != nil {
 		return Post{}, err
@@ -35,7 +37,9 @@ func (s *Service) CreateThread(ctx context.Context, author account.Account, id u
 }
 
 // CreateReply adds a post to a thread. It is repeatable and limited like CreateThread.
-func (s *Service) CreateReply(ctx context.Context, author account.Account, threadID, id uuid.UUID, body string) (Post, error) {
+func (s *Service) CreateReply(
+	ctx context.Context, author account.Account, threadID, id uuid.UUID, body string,
+) (Post, error) {
 	if id == threadID {
 		return Post{}, ErrIDConflict
 	}

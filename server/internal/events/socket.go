@@ -20,7 +20,7 @@ const (
 // The causes for which the server closes a connection, with the contract's close codes.
 var (
 	errServerStopping     = &websocket.CloseError{Code: websocket.CloseGoingAway, Text: "server is stopping"}
-	errNoSubscribeMessage = &websocket.CloseError{Code: websocket.ClosePolicyViolation, Text: "expected a SubscribeMessage"}
+	errNoSubscribeMessage = &websocket.CloseError{Code: websocket.ClosePolicyViolation, Text: "no SubscribeMessage"}
 	errTooSlow            = &websocket.CloseError{Code: websocket.CloseTryAgainLater, Text: "client reads too slowly"}
 	errUnavailable        = &websocket.CloseError{Code: websocket.CloseTryAgainLater, Text: "token could not be checked"}
 	errUnauthorized       = &websocket.CloseError{Code: closeUnauthorized, Text: "token is invalid, expired or ended"}

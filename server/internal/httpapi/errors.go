@@ -79,7 +79,7 @@ func mapError(err error) (status int, body APIError) {
 		return http.StatusTooManyRequests, APIError{Code: ErrorCodeRateLimited, Message: limitError.Error()}
 	}
 	if errors.Is(err, apperror.ErrUnavailable) || database.IsUnavailable(err) {
-		return http.StatusServiceUnavailable, APIError{Code: ErrorCodeServiceUnavailable, Message: "service unavailable; retry later"}
+		return http.StatusServiceUnavailable, APIError{Code: ErrorCodeServiceUnavailable, Message: "service unavailable"}
 	}
 	return http.StatusInternalServerError, APIError{Code: ErrorCodeInternalError, Message: "internal server error"}
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -23,7 +24,7 @@ func (h *Handlers) UploadMedia(c *gin.Context, recordingID RecordingID) {
 	c.JSON(http.StatusOK, UploadResult{RemotePath: remotePath})
 }
 
-func (h *Handlers) DownloadMedia(c *gin.Context, recordingID RecordingID, _ DownloadMediaParams) {
+func (h *Handlers) DownloadMedia(c *gin.Context, recordingID RecordingID, params DownloadMediaParams) {
 	file, err := h.Media.OpenFile(c.Request.Context(), getCaller(c).ID, recordingID)
 	if err != nil {
 		abortWithError(c, err)
@@ -31,9 +32,14 @@ func (h *Handlers) DownloadMedia(c *gin.Context, recordingID RecordingID, _ Down
 	}
 	defer file.Close()
 
+	// The contract has no conditional or multipart responses, so ServeContent sees at most one range.
+	request := &http.Request{Method: http.MethodGet, Header: http.Header{}}
+	if params.Range != nil && !strings.Contains(*params.Range, ",") {
+		request.Header.Set("Range", *params.Range)
+	}
 	c.Header("Content-Type", "application/octet-stream")
 	writer := &rangeErrorFilter{ResponseWriter: c.Writer}
-	http.ServeContent(writer, c.Request, "", time.Time{}, file)
+	http.ServeContent(writer, request, "", time.Time{}, file)
 	if writer.hasRangeError {
 		c.Writer.Header().Del("Content-Type")
 		abortWithError(c, errRangeNotSatisfiable)

@@ -22,7 +22,7 @@ const (
 	maxRetryDelay = 30 * time.Second
 )
 
-// ErrSkipRetry, anywhere in a handler's error, ends the job without a retry.
+// ErrSkipRetry ends a job without a retry, when its handler's error wraps it.
 var ErrSkipRetry = asynq.SkipRetry
 
 // Worker runs the queued and the scheduled jobs of a namespace. Its handlers must be safe to repeat.

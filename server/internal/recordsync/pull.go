@@ -12,7 +12,7 @@ import (
 const revisionsPerPage = 2000
 
 // ErrUnknownCheckpoint reports a device that has pulled changes which this database does not have.
-var ErrUnknownCheckpoint = errors.New("the server does not know this checkpoint or revision; push every record and pull from 0")
+var ErrUnknownCheckpoint = errors.New("unknown checkpoint or revision; push every record and pull from 0")
 
 // Page is, as JSON, the contract's PullPage.
 type Page struct {

@@ -1,6 +1,7 @@
 package recordsync
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -23,7 +24,12 @@ type Change struct {
 // ReadChanges reads the contract's PushRequest from body. It goes token by token, so that it stops
 // at the first record above the limit instead of allocating millions.
 func ReadChanges(body io.Reader) ([]Change, error) {
-	changes, err := decodePushRequest(json.NewDecoder(body))
+	// On a stream, json.Decoder rescans white space after every short read, in quadratic time.
+	data, err := io.ReadAll(body)
+	if err != nil {
+		return nil, err
+	}
+	changes, err := decodePushRequest(json.NewDecoder(bytes.NewReader(data)))
 	if err != nil && !errors.Is(err, apperror.ErrTooLarge) {
 		return nil, fmt.Errorf("%w: the body is not a PushRequest: %w", apperror.ErrInvalid, err)
 	}
@@ -43,7 +49,7 @@ func decodePushRequest(decoder *json.Decoder) (changes []Change, err error) {
 		return nil, err
 	}
 	if _, err := decoder.Token(); !errors.Is(err, io.EOF) {
-		return nil, errors.Join(errors.New("expected the end of the body"), err)
+		return nil, errors.New("expected the end of the body")
 	}
 	return changes, nil
 }
