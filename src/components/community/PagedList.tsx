@@ -64,7 +64,7 @@ export const PagedList = <Item,>({
     if (query.error) {
       return (
         <ErrorState
-          message="We couldn’t reach the community just now."
+          message="We couldn’t reach the community."
           onRetry={query.refetch}
         />
       );

@@ -49,7 +49,7 @@ export const ReportsScreen = ({
           <EmptyState
             icon={ShieldCheck}
             title="Nothing to review"
-            message="Posts that players report will wait here for you."
+            message="Posts that players report appear here."
             action={backAction}
           />
         }

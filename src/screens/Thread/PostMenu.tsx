@@ -85,7 +85,7 @@ export const PostMenu = ({
     <>
       <ActionSheet
         isVisible={menuPost !== null}
-        title="Post options"
+        title={menuPost ? `Post by ${menuPost.authorDisplay}` : ''}
         actions={menuPost ? listActions(menuPost) : []}
         onClose={onClose}
       />

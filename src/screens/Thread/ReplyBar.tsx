@@ -7,6 +7,7 @@ import type { Theme } from '@/theme/theme';
 import type { Post } from '@api/generated/types.gen';
 import { DisplayNameSheet } from '@components/community/DisplayNameSheet';
 import { usePostForm } from '@components/community/usePostForm';
+import { Divider } from '@components/Divider';
 import { FieldError } from '@components/FieldError';
 import { IconButton } from '@components/IconButton';
 import { createInputStyles } from '@components/inputStyles';
@@ -26,7 +27,7 @@ export const ReplyBar = ({
   threadId,
   onPosted,
 }: ReplyBarProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors, sizes } = useTheme();
   const styles = useThemedStyles(createStyles);
   const inputStyles = useThemedStyles(createInputStyles);
   const themedProps = useTextInputProps();
@@ -37,6 +38,9 @@ export const ReplyBar = ({
 
   return (
     <>
+      <View style={styles.divider}>
+        <Divider />
+      </View>
       <FieldError message={form.fieldErrors.body?.[0] ?? form.sendError} />
       <View style={styles.bar}>
         <View
@@ -67,7 +71,7 @@ export const ReplyBar = ({
         ) : (
           <IconButton
             variant="primary"
-            size={48}
+            size={sizes.touchTarget}
             icon={ArrowUp}
             label="Send reply"
             isDisabled={isOffline || form.text.body.trim() === ''}
@@ -91,6 +95,8 @@ export const ReplyBar = ({
 
 const createStyles = ({ radius, sizes, spacing, typography }: Theme) =>
   StyleSheet.create({
+    // Spans the top edge of the screen's footer.
+    divider: { position: 'absolute', top: 0, left: 0, right: 0 },
     bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     box: { flex: 1, borderRadius: radius.sheet },
     input: {

@@ -23,7 +23,7 @@ export const ThreadComposerScreen = ({
       <EmptyState
         icon={MessagesSquare}
         title="Sign in to post"
-        message="Anyone can read along. To ask a question or share a tip, all you need is an email address."
+        message="To ask a question or share a tip, all you need is an email address."
         action={{
           label: 'Sign in',
           onPress: () => navigation.navigate('SignInEmail'),
