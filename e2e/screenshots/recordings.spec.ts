@@ -113,27 +113,32 @@ test('a full audio backup', async ({ page, server, email }) => {
   await captureScreen(page, 'recordings-quota');
 });
 
+/** Not `page.route`, which cannot deliver a part of a body. */
+const stallDownloads = (page: Page, receivedBytes: number) =>
+  page.evaluate(byteCount => {
+    const originalFetch = window.fetch;
+    const createStalledBody = () =>
+      new ReadableStream({
+        start: controller => controller.enqueue(new Uint8Array(byteCount)),
+      });
+    Object.assign(window, {
+      fetch: async (url: string, options: RequestInit) =>
+        url.includes('/media/')
+          ? new Response(createStalledBody())
+          : originalFetch(url, options),
+    });
+  }, receivedBytes);
+
 test('downloading', async ({ page, secondDevice, server, email }) => {
   await signInFromSettings(page, server, email);
   await openRecordings(page, 'Box A #4');
   await expect(getRecordingRows(page, 'Backed up')).toHaveCount(3);
   await signIn(secondDevice, server, email);
   await openRecordings(secondDevice, 'Box A #4');
-  const devTools = await secondDevice.context().newCDPSession(secondDevice);
-  const limitDownloadRate = (bytesPerSecond: number) =>
-    devTools.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 0,
-      downloadThroughput: bytesPerSecond,
-      uploadThroughput: -1,
-    });
+  await stallDownloads(secondDevice, 800_000);
 
-  await limitDownloadRate(100_000);
   await getRecordingRows(secondDevice, 'Backed up').first().click();
-  await expect(
-    getRecordingRows(secondDevice, 'Downloading [2-9]\\d%'),
-  ).toBeVisible();
-  await limitDownloadRate(100);
 
+  await expect(getRecordingRows(secondDevice, 'Downloading 40%')).toBeVisible();
   await captureScreen(secondDevice, 'recordings-downloading');
 });

@@ -46,6 +46,8 @@ export const RecordingControl = (): ReactElement => {
 
   return (
     <View style={styles.control}>
+      {/* Below the toggle, a small phone would have to scroll to it. */}
+      {sessionId ? <RecorderNotice sessionId={sessionId} /> : null}
       <Card isPadded={false}>
         <ListRow
           role="switch"
@@ -73,7 +75,6 @@ export const RecordingControl = (): ReactElement => {
           </View>
         )}
       </Card>
-      {sessionId ? <RecorderNotice sessionId={sessionId} /> : null}
     </View>
   );
 };
