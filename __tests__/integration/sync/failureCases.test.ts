@@ -10,6 +10,7 @@ import { updateRecord } from '@database/writes';
 import { TABLE_NAMES } from '@domain/records';
 
 import { createApiClient, createUniqueEmail } from '../../../dev/apiClient';
+import { waitUntil } from '../../../dev/utils/waitUntil';
 import { insertRecords } from '../../support/database';
 import {
   countPendingChanges,
@@ -121,6 +122,10 @@ describe('a new device', () => {
       stallNextRequest('/sync/pull?since=2000'),
       signIn(tablet, server, email),
     ]);
+    await waitUntil(
+      'the first page',
+      () => tablet.store.getState().backup.restoredCounts.sessions > 0,
+    );
 
     const getPulls = recordRequests('/sync/pull');
     const relaunched = await relaunchDevice(tablet);

@@ -1,5 +1,6 @@
 import type { Database } from '@nozbe/watermelondb';
 import chunk from 'lodash/chunk';
+import noop from 'lodash/noop';
 
 import { hasErrorCode } from '@api/errors';
 import type { PullPage, RejectedRecord } from '@api/generated/types.gen';
@@ -22,40 +23,46 @@ type SyncContext = {
   onPageRestored?: (page: PullPage) => void;
 };
 
-const pullPage = async ({
-  database,
-  api,
-  signal,
-  onPageRestored,
-}: SyncContext): Promise<PullPage> => {
-  const [cursor, checkpoint, isRestored] = await Promise.all([
-    readSyncMetadata(database, 'cursor'),
-    readSyncMetadata(database, 'checkpoint'),
-    readSyncMetadata(database, 'isRestored'),
-  ]);
-  const page = await api.pullChanges(
-    { since: cursor ?? 0, checkpoint: checkpoint ?? undefined },
+const fetchPage = (
+  { api, signal }: SyncContext,
+  { cursor, checkpoint }: Pick<PullPage, 'cursor' | 'checkpoint'>,
+): Promise<PullPage> =>
+  api.pullChanges(
+    { since: cursor, checkpoint: checkpoint ?? undefined },
     signal,
   );
+
+const storePage = async (
+  { database, onPageRestored }: SyncContext,
+  page: PullPage,
+): Promise<void> => {
+  const isRestoring = !(await readSyncMetadata(database, 'isRestored'));
 
   // In this order, a kill leaves no synced record that the checkpoint does not
   // cover, and no cursor beyond a record that was not stored.
   await writeSyncMetadata(database, 'checkpoint', page.checkpoint);
-  await applyChanges(database, page.changes, { isRestoring: !isRestored });
+  await applyChanges(database, page.changes, { isRestoring });
   await writeSyncMetadata(database, 'cursor', page.cursor);
 
-  if (!isRestored) {
+  if (isRestoring) {
     await writeSyncMetadata(database, 'isRestored', !page.hasMore);
     onPageRestored?.(page);
   }
-  return page;
 };
 
 const pullRecords = async (context: SyncContext): Promise<void> => {
-  let page: PullPage;
-  do {
-    page = await pullPage(context);
-  } while (page.hasMore);
+  let page = await fetchPage(context, {
+    cursor: (await readSyncMetadata(context.database, 'cursor')) ?? 0,
+    checkpoint: await readSyncMetadata(context.database, 'checkpoint'),
+  });
+  while (page.hasMore) {
+    // Downloads while `page` is stored. Its error is thrown only after that.
+    const nextPage = fetchPage(context, page);
+    nextPage.catch(noop);
+    await storePage(context, page);
+    page = await nextPage;
+  }
+  await storePage(context, page);
 };
 
 const exchangeRecords = async (
