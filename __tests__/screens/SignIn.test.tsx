@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createFakeServer,
@@ -154,12 +154,16 @@ describe('an unfinished restore', () => {
 
   it('can be tried again, and then opens Reeds', async () => {
     const app = await renderFailedRestore();
-    const retryButton = await screen.findByRole('button', {
-      name: 'Try again',
-    });
-    server.clearFault();
 
-    fireEvent.press(retryButton);
+    // Synchronous, so that no automatic retry disables the button in between.
+    await waitFor(() => {
+      const button = screen.getByRole('button', {
+        name: 'Try again',
+        busy: false,
+      });
+      server.clearFault();
+      fireEvent.press(button);
+    });
 
     expect(await findSelectedTab('Reeds')).toBeOnTheScreen();
     expect(await fetchReedLabels(app)).toEqual(['Restored']);

@@ -10,7 +10,7 @@ export type RestoredCounts = {
 
 type BackupState = {
   syncStatus: 'idle' | 'running' | 'failed';
-  /** Syncs that have failed since the last completed one. */
+  /** Syncs that have failed in a row, without restoring a page. */
   failureCount: number;
   /** False until this device has pulled the whole backup once. */
   isRestored: boolean;
@@ -46,6 +46,7 @@ export const backupSlice = createSlice({
       state.syncStatus = 'running';
     },
     restoreProgressed: (state, { payload }: PayloadAction<RestoredCounts>) => {
+      state.failureCount = 0;
       state.restoredCounts.reeds += payload.reeds;
       state.restoredCounts.sessions += payload.sessions;
       state.restoredCounts.recordings += payload.recordings;

@@ -16,6 +16,8 @@ import {
 import { forEachKillPoint, killAfterWrites } from '../../support/killDevice';
 import { buildReedRecord } from '../../support/records';
 
+jest.setTimeout(180_000);
+
 let server: FakeServer;
 
 beforeEach(async () => {

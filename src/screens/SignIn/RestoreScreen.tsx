@@ -43,7 +43,7 @@ const selectRestoreStatus = ({
   if (!connection.isConnected) {
     return 'offline';
   }
-  return backup.syncStatus === 'failed' ? 'failed' : 'running';
+  return backup.failureCount > 0 ? 'failed' : 'running';
 };
 
 export const RestoreScreen = ({
@@ -52,7 +52,9 @@ export const RestoreScreen = ({
   const { store, sync } = useRuntime();
   const { colors } = useTheme();
   const status = useAppSelector(selectRestoreStatus);
-  const counts = useAppSelector(state => state.backup.restoredCounts);
+  const { restoredCounts: counts, syncStatus } = useAppSelector(
+    state => state.backup,
+  );
   const hasEnded = useAppSelector(
     ({ account, backup }) => backup.isRestored || !account.profile,
   );
@@ -78,7 +80,11 @@ export const RestoreScreen = ({
       footer={
         <>
           {status === 'failed' && (
-            <Button label="Try again" onPress={sync.syncNow} />
+            <Button
+              label="Try again"
+              isBusy={syncStatus === 'running'}
+              onPress={sync.syncNow}
+            />
           )}
           <Button
             variant="text"
