@@ -54,7 +54,7 @@ export const ComparisonContent = ({
         <EmptyState
           icon={SearchX}
           title="No sessions match"
-          message="You haven’t played these reeds on that setup."
+          message="None of these reeds has been played on that instrument or mouthpiece."
           action={{
             label: 'Clear filters',
             onPress: () => setSelectedFilters(NO_SETUP_FILTERS),

@@ -13,7 +13,7 @@ export const FIGURE_LABELS: Record<Figure, string> = {
   average: 'Average',
   minutes: 'Minutes',
   sessions: 'Sessions',
-  recording: 'Latest recording',
+  recording: 'Latest\nrecording',
 };
 
 /** Four columns of larger text do not fit a 320 dp screen. */
@@ -48,8 +48,9 @@ export const FigureCell = ({
   }[figure];
   const isAverage = figure === 'average';
   const isHighlighted = isAverage && isBestRated;
-  const spokenText =
-    isAverage && reed.averageRating === null ? 'not rated' : text;
+  const isMissing = isAverage && reed.averageRating === null;
+  const spokenText = isMissing ? 'not rated' : text;
+  const baseColor = isMissing ? 'textSecondary' : 'text';
 
   return (
     <View
@@ -59,8 +60,8 @@ export const FigureCell = ({
       style={styles.cell}
     >
       <Typography
-        variant={isAverage ? 'metric' : 'value'}
-        color={isHighlighted ? 'accent' : 'text'}
+        variant={isAverage && !isMissing ? 'metric' : 'value'}
+        color={isHighlighted ? 'accent' : baseColor}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}

@@ -32,11 +32,7 @@ export const ReedColumns = ({
             style={styles.columnHeader}
           >
             <SeriesMarker seriesIndex={index} />
-            <Typography
-              variant="buttonCompact"
-              align="center"
-              style={styles.reedLabel}
-            >
+            <Typography variant="label" align="center" style={styles.reedLabel}>
               {reed.label}
             </Typography>
           </PressableOpacity>
@@ -79,6 +75,7 @@ const createStyles = ({ sizes, spacing }: Theme) =>
       justifyContent: 'flex-start',
       gap: spacing.xs,
       paddingTop: spacing.sm,
+      paddingHorizontal: 3,
     },
     reedLabel: { alignSelf: 'stretch' },
     figureLabel: { alignSelf: 'center' },

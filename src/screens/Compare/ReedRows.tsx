@@ -80,7 +80,9 @@ const createStyles = ({ sizes, spacing }: Theme) =>
     cells: {
       flexDirection: 'row',
       alignItems: 'center',
+      gap: spacing.xs,
       minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.sm,
     },
     text: { flex: 1 },
   });

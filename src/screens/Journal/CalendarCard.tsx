@@ -14,8 +14,8 @@ import { describeCalendar } from './describeCharts';
 
 const CELL_GAP = 3;
 
-/** A month's name is wider than the column of one week. */
-const MIN_LABELLED_WEEK_COUNT = 2;
+/** In fewer columns, a month's name touches the next on a 320 dp screen. */
+const MIN_LABELLED_WEEK_COUNT = 3;
 
 type CalendarCardProps = { weeks: PracticeDay[][]; today: LocalDate };
 

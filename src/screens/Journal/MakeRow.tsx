@@ -42,9 +42,7 @@ export const MakeRow = ({
             {joinDetails(
               instrumentName,
               formatCount(playedReedCount, 'reed'),
-              lifespan
-                ? `${formatInteger(lifespan.sampleCount)} worn out`
-                : 'none worn out',
+              `${formatInteger(lifespan?.sampleCount ?? 0)} worn out`,
             )}
           </Typography>
         </View>

@@ -67,6 +67,8 @@ export const Overview = (): ReactElement => {
       {weeks => (
         <ScreenList
           ref={listRef}
+          // The list has no control that a keyboard could scroll it from.
+          tabIndex={0}
           data={makes}
           keyExtractor={make => make.key}
           renderItem={({ item, index }) => (

@@ -70,6 +70,7 @@ const createStyles = ({ colors, fonts, spacing }: Theme) =>
     days: {
       flexDirection: 'row',
       alignItems: 'flex-end',
+      minHeight: MAX_BAR_HEIGHT,
       marginHorizontal: -spacing.xs,
     },
     day: { flex: 1, alignItems: 'center', gap: spacing.xs },
