@@ -76,7 +76,9 @@ describe('paging', () => {
     [399, true],
     [400, false],
   ])('returns %i of 400 sessions once each', async (maxCount, hasMore) => {
-    const database = await createJournal(range(400).map(() => ({})));
+    const database = await createJournal(
+      range(400).map(index => ({ localDate: `2027-01-0${(index % 3) + 1}` })),
+    );
 
     const page = await fetchSessionPage(database, NO_SESSION_FILTERS, maxCount);
 

@@ -1,4 +1,6 @@
 import { Q, type Database } from '@nozbe/watermelondb';
+import last from 'lodash/last';
+import takeRightWhile from 'lodash/takeRightWhile';
 import uniq from 'lodash/uniq';
 
 import type { LocalDate, Session } from '@domain/records';
@@ -62,6 +64,17 @@ const buildCandidateClauses = ({
   ];
 };
 
+/** Continues after `readSessions`. A plain offset would scan them all again. */
+const buildCursorClauses = (readSessions: Session[]): Q.Clause[] => {
+  const localDate = last(readSessions)?.localDate;
+  return localDate === undefined
+    ? []
+    : [
+        Q.where('local_date', Q.lte(localDate)),
+        Q.skip(takeRightWhile(readSessions, { localDate }).length),
+      ];
+};
+
 export type SessionPage = { sessions: Session[]; hasMore: boolean };
 
 /** Returns the latest `maxCount` finished sessions that match `filters`. */
@@ -72,17 +85,19 @@ export const fetchSessionPage = async (
   signal?: AbortSignal,
 ): Promise<SessionPage> => {
   const matches: Session[] = [];
-  for (let offset = 0; ; offset += SESSIONS_PER_QUERY) {
+  const readSessions: Session[] = [];
+  while (true) {
     const candidates = await fetchRecords(
       database,
       'sessions',
       ...buildCandidateClauses(filters),
+      // With a third sort column, SQLite stops using the `local_date` index.
       Q.sortBy('local_date', Q.desc),
       Q.sortBy('started_at', Q.desc),
-      Q.sortBy('id'),
-      Q.skip(offset),
+      ...buildCursorClauses(readSessions),
       Q.take(SESSIONS_PER_QUERY),
     );
+    readSessions.push(...candidates);
     matches.push(
       ...candidates.filter(({ notes }) =>
         matchesNotes(notes, filters.searchText),

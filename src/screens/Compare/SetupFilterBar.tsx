@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChipRow } from '@components/ChipRow';
+import { buildMouthpieceFilterOptions } from '@components/equipment/mouthpieceFilterOptions';
 import { FilterChip } from '@components/FilterChip';
 import type { Equipment } from '@database/equipment';
 import type { SetupFilters } from '@domain/comparison';
@@ -30,13 +31,7 @@ export const SetupFilterBar = ({
     onChange({ instrumentId, mouthpieceId: mouthpiece?.id ?? null });
   };
 
-  const mouthpieceOptions = getMouthpieces(filters.instrumentId).map(
-    ({ id, name, instrumentId }) => ({
-      value: id,
-      label: name,
-      description: namesById.get(instrumentId),
-    }),
-  );
+  const offeredMouthpieces = getMouthpieces(filters.instrumentId);
 
   return (
     <ChipRow>
@@ -49,13 +44,13 @@ export const SetupFilterBar = ({
         value={filters.instrumentId}
         onChange={changeInstrument}
       />
-      {mouthpieceOptions.length > 0 && (
+      {offeredMouthpieces.length > 0 && (
         <FilterChip
           label="Mouthpiece"
-          options={[
-            { value: null, label: 'All mouthpieces' },
-            ...mouthpieceOptions,
-          ]}
+          options={buildMouthpieceFilterOptions({
+            mouthpieces: offeredMouthpieces,
+            namesById,
+          })}
           value={filters.mouthpieceId}
           onChange={mouthpieceId => onChange({ ...filters, mouthpieceId })}
         />
