@@ -29,6 +29,8 @@ CREATE INDEX ON posts (thread_id, sequence);
 CREATE INDEX ON posts (thread_id, author_id);
 CREATE INDEX ON posts (author_id, created_at);
 CREATE INDEX ON posts USING gin (search_vector);
+-- With the default sample the planner overestimates rare words, and scans every thread for them.
+ALTER TABLE posts ALTER COLUMN search_vector SET STATISTICS 1000;
 
 CREATE TABLE reports (
     post_id     uuid NOT NULL REFERENCES posts,

@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"fmt"
 	"math/rand/v2"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -121,6 +122,10 @@ func generateText(random *rand.Rand, wordCount int) string {
 	words := make([]string, wordCount)
 	for index := range words {
 		words[index] = vocabulary[random.IntN(len(vocabulary))]
+		// Real text has a long tail of uncommon words, which sets the size of the search index.
+		if random.IntN(5) == 0 {
+			words[index] += strconv.Itoa(random.IntN(500))
+		}
 	}
 	return strings.Join(words, " ")
 }
