@@ -65,6 +65,15 @@ func limitBody(c *gin.Context) {
 	c.Request.Body = clientBody{http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)}
 }
 
+// discardUnreadBody reads the rest of a request that was refused early. Many clients read the
+// response only after sending the whole body, and would otherwise see a connection reset.
+func discardUnreadBody(c *gin.Context) {
+	c.Next()
+	if c.IsAborted() {
+		_, _ = io.Copy(io.Discard, c.Request.Body)
+	}
+}
+
 // clientBody marks read errors as the client's, so that a cut-off upload is not a server failure.
 type clientBody struct {
 	io.ReadCloser

@@ -147,6 +147,23 @@ func TestUploadDeclaredAboveFiftyMegabytesIsRefusedBeforeItsBody(t *testing.T) {
 	assert.Equal(t, http.StatusRequestEntityTooLarge, upload.readStatus())
 }
 
+func TestEarlyRefusalReachesAClientThatSendsItsWholeBodyFirst(t *testing.T) {
+	server := startServer(t, tenByteQuota)
+	player := server.CreatePlayer(t)
+	recording := player.PushRecording(nil)
+	body := strings.Repeat("a", 10_000_000)
+
+	for expectedStatus, client := range map[int]*apitest.Client{
+		http.StatusRequestEntityTooLarge: player,
+		http.StatusNotFound:              server.CreatePlayer(t),
+		http.StatusUnauthorized:          server.NewClient(t),
+	} {
+		upload := sendUploadHeader(t, client, recording, len(body))
+		upload.sendText(body)
+		assert.Equal(t, expectedStatus, upload.readStatus())
+	}
+}
+
 func TestChunkedUploadAboveFiftyMegabytesLeavesNoFile(t *testing.T) {
 	server := startServer(t)
 	player := server.CreatePlayer(t)

@@ -57,8 +57,9 @@ func NewRouter(handlers *Handlers, trustedProxies []string, logger *slog.Logger)
 	operations := router.Group("",
 		resolveRoute(),
 		limitDuration,
-		handlers.authenticate,
 		limitBody,
+		discardUnreadBody,
+		handlers.authenticate,
 		validateParameters,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithCustomShouldCompressFn(shouldCompress)),
 	)

@@ -51,7 +51,7 @@ type mediaFile struct {
 // StoreFile stores upload and returns the recording's new remotePath. It returns
 // apperror.ErrNotFound unless the owner has that recording, and ErrQuotaExceeded.
 func (s *Service) StoreFile(ctx context.Context, upload Upload) (string, error) {
-	// This check only spares a transfer that would be refused. The one under the lock decides.
+	// This check only spares writing a file that would be refused. The one under the lock decides.
 	file := mediaFile{OwnerID: upload.OwnerID, RecordingID: upload.RecordingID, SizeBytes: upload.DeclaredBytes}
 	if err := s.checkUpload(s.DB.WithContext(ctx), file); err != nil {
 		return "", err
