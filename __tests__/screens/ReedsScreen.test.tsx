@@ -91,6 +91,14 @@ describe('the list', () => {
     ).toBeVisible();
   });
 
+  it('offers to import a spreadsheet without reeds', async () => {
+    const { navigation } = await renderApp();
+
+    await pressButton('Import a spreadsheet');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('ExportImport');
+  });
+
   it('lists breaking-in reeds, then active ones in natural order, with Retired collapsed', async () => {
     await renderReeds();
 

@@ -142,7 +142,7 @@ test('Reeds with nothing left to play', async ({ page }) => {
     routineName: 'Five gentle days',
   });
   await playSession(page, 'Blue thread', { minutes: 5 });
-  await expect(page.getByText('All done for today')).toBeVisible();
+  await expect(page.getByText('Bassoon: all done for today')).toBeVisible();
   await captureScreen(page, 'reeds-done');
 
   await openReed(page, 'Blue thread');

@@ -4,6 +4,8 @@ import minBy from 'lodash/minBy';
 
 import { Notice } from '@components/Notice';
 import { formatDueDate } from '@components/reed/formatDueDate';
+import type { Equipment } from '@database/equipment';
+import { INSTRUMENT_LABELS } from '@domain/labels';
 import type { LocalDate, ReedRecord } from '@domain/records';
 import type { Reed } from '@domain/reed';
 import { buildRotationQueue, selectCurrentRotation } from '@domain/rotation';
@@ -15,6 +17,7 @@ import { NextReedCard } from './NextReedCard';
 type NextReedSectionProps = {
   reeds: Reed[];
   lastPlayedReed: ReedRecord | null;
+  equipment: Equipment;
   today: LocalDate;
   getLifespan: LifespanLookup;
 };
@@ -23,6 +26,7 @@ type NextReedSectionProps = {
 export const NextReedSection = ({
   reeds,
   lastPlayedReed,
+  equipment,
   today,
   getLifespan,
 }: NextReedSectionProps): ReactElement | null => {
@@ -48,10 +52,13 @@ export const NextReedSection = ({
   if (runningReedId || !upcomingReed?.breakIn) {
     return null;
   }
+  const instrumentName =
+    equipment.namesById.get(upcomingReed.instrumentId) ??
+    INSTRUMENT_LABELS[upcomingReed.instrument];
   return (
     <Notice
       tone="success"
-      title="All done for today"
+      title={`${instrumentName}: all done for today`}
       message={`${upcomingReed.label} is due again ${formatDueDate(upcomingReed.breakIn.dueOn, today)}.`}
     />
   );

@@ -135,6 +135,7 @@ export const ReedList = ({
                   matchesInstrument(reed, filters.instrument),
                 )}
                 lastPlayedReed={lastPlayedReed}
+                equipment={equipment}
                 today={today}
                 getLifespan={getLifespan}
               />

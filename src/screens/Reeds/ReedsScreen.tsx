@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 
+import { Button } from '@components/Button';
 import { EmptyState } from '@components/EmptyState';
 import { FloatingButton } from '@components/FloatingButton';
 import { IconButton } from '@components/IconButton';
@@ -82,7 +83,13 @@ export const ReedsScreen = (): ReactElement => {
             <EmptyState
               title="No reeds yet – add your first reed."
               message="Add one, or a whole box at once."
-            />
+            >
+              <Button
+                variant="text"
+                label="Import a spreadsheet"
+                onPress={() => navigation.navigate('ExportImport')}
+              />
+            </EmptyState>
           )
         }
       </QueryContent>
