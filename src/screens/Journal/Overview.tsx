@@ -24,6 +24,11 @@ import { useEquipmentNames } from './useEquipmentNames';
 import { useJournalQuery } from './useJournalQuery';
 import { WeekCard } from './WeekCard';
 
+const LIFESPAN_FOOTNOTE =
+  'Hours played by reeds that wore out, leaving out any that chipped, warped, got lost or were never good. Stars are the average rating of all of them.';
+const NO_LIFESPAN_FOOTNOTE =
+  'Retire a worn-out reed, and you’ll see here how long its make lasts. Stars are your average rating.';
+
 export const Overview = (): ReactElement => {
   const styles = useThemedStyles(createStyles);
   const today = useToday();
@@ -43,6 +48,7 @@ export const Overview = (): ReactElement => {
   );
   const historyQuery = useJournalQuery(fetchHistoryStatistics);
   const makes = historyQuery.status === 'ready' ? historyQuery.data.makes : [];
+  const hasLifespans = makes.some(make => make.lifespan !== null);
 
   const footer = (
     <QueryContent query={historyQuery} errorTitle="Your history didn’t load">
@@ -53,8 +59,7 @@ export const Overview = (): ReactElement => {
             color="textSecondary"
             style={styles.footnote}
           >
-            Playing time until you retire a reed. Chipped, warped, lost and
-            never-good reeds don’t count towards it.
+            {hasLifespans ? LIFESPAN_FOOTNOTE : NO_LIFESPAN_FOOTNOTE}
           </Typography>
           <MouthpieceRatings mouthpieces={mouthpieces} namesById={namesById} />
         </>
@@ -89,7 +94,10 @@ export const Overview = (): ReactElement => {
                 <WeekCard days={weeks[weeks.length - 1]} today={today} />
                 <CalendarCard weeks={weeks} today={today} />
               </View>
-              <SectionHeader title="How long your reeds last" detail="median" />
+              <SectionHeader
+                title="How long your reeds last"
+                detail={hasLifespans ? 'median' : undefined}
+              />
             </>
           }
           ListFooterComponent={footer}
