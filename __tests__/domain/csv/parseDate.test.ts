@@ -19,6 +19,7 @@ it.each([
   '3/14/2026 6:30 PM',
   '14 Mar 2026 at 18:30',
   '2026-03-14T23:30:00-08:00',
+  '2026-03-14T23:30:00.000+0100',
 ])('reads %s as 14 March 2026', text => {
   expect(parseDateTime(text, 'dayFirst')?.localDate).toBe('2026-03-14');
 });

@@ -32,6 +32,14 @@ describe('a sheet of reeds', () => {
     expect(records.reeds).toMatchObject([{ retiredOn, routineId: null }]);
   });
 
+  it('makes no reed of a row of totals', async () => {
+    const { invalidRows } = await importInto([], 'Reed,Price\nA,3\nTotal,3');
+
+    expect(invalidRows).toEqual([
+      { lineNumber: 3, cause: 'This is a row of totals.' },
+    ]);
+  });
+
   it('can be a single column', async () => {
     const { records } = await importInto([], 'Label\nA\nB');
 

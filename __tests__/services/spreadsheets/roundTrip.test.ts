@@ -146,7 +146,7 @@ const fetchComparableJournal = async (database: Database) => {
   };
 };
 
-it('restores an exported journal in an empty app in another time zone', async () => {
+it('restores an exported journal in an empty app, in any file order and time zone', async () => {
   const timeZone = fc.constantFrom(
     'UTC',
     'Pacific/Kiritimati',
@@ -160,11 +160,12 @@ it('restores an exported journal in an empty app in another time zone', async ()
       journal,
       timeZone,
       timeZone,
-      async (records, exportZone, importZone) => {
+      fc.shuffledSubarray([...SHEET_KINDS], { minLength: SHEET_KINDS.length }),
+      async (records, exportZone, importZone, kinds) => {
         const source = await createTestDatabase(records);
         const target = await createTestDatabase();
 
-        for (const kind of SHEET_KINDS) {
+        for (const kind of kinds) {
           setTimeZone(exportZone);
           const exportedText = await exportText(source, kind);
           setTimeZone(importZone);

@@ -109,25 +109,22 @@ const notes = {
   cell: createTextCell(MAX_NOTES_LENGTH),
 } satisfies Column;
 
-const timestamp = {
-  header: 'Time in UTC',
-  cell: timestampCell,
-  isInternal: true,
-} satisfies Column;
+const createInternalColumn = <T>(
+  header: string,
+  cell: CellType<T>,
+): Column<T> => ({ header, cell, isInternal: true });
 
 // A plain `ID` header would clash with the numbers that players give their rows.
-const createIdColumn = (recordName: string): Column<string> => ({
-  header: `Reedwell ${recordName} ID`,
-  cell: idCell,
-  isInternal: true,
-});
+const createIdColumn = (recordName: string): Column<string> =>
+  createInternalColumn(`Reedwell ${recordName} ID`, idCell);
 
+const timestamp = createInternalColumn('Time in UTC', timestampCell);
 const reedId = createIdColumn('reed');
 
 export const REED_COLUMNS = {
   ...REED_NAME_COLUMNS,
   ...REED_MAKE_COLUMNS,
-  instrumentName: { header: 'Instrument name', cell: nameCell },
+  reedInstrumentName: { header: 'Instrument name', cell: nameCell },
   openedOn: {
     header: 'Date opened',
     synonyms: [
@@ -151,7 +148,17 @@ export const REED_COLUMNS = {
     synonyms: ['Retire reason', 'Reason'],
     cell: retireReasonCell,
   },
-  notes,
+  reedNotes: notes,
+  reedId,
+} satisfies Columns;
+
+/** With these, exported sessions or adjustments restore their reeds in full. */
+const REED_HISTORY_COLUMNS = {
+  reedInstrumentName: createInternalColumn('Reed instrument name', nameCell),
+  openedOn: createInternalColumn('Reed opened', dateCell),
+  retiredOn: createInternalColumn('Reed retired', retirementCell),
+  retireReason: createInternalColumn('Reed retired because', retireReasonCell),
+  reedNotes: createInternalColumn('Notes on the reed', notes.cell),
   reedId,
 } satisfies Columns;
 
@@ -195,7 +202,7 @@ export const SESSION_COLUMNS = {
   ...REED_MAKE_COLUMNS,
   instrumentType: { header: 'Instrument type', cell: instrumentTypeCell },
   timestamp,
-  reedId,
+  ...REED_HISTORY_COLUMNS,
   id: createIdColumn('session'),
 } satisfies Columns;
 
@@ -210,7 +217,7 @@ export const ADJUSTMENT_COLUMNS = {
   notes,
   ...REED_MAKE_COLUMNS,
   timestamp,
-  reedId,
+  ...REED_HISTORY_COLUMNS,
   id: createIdColumn('adjustment'),
 } satisfies Columns;
 
@@ -224,10 +231,11 @@ export type ReedRow = Row<typeof REED_COLUMNS>;
 export type SessionRow = Row<typeof SESSION_COLUMNS>;
 export type AdjustmentRow = Row<typeof ADJUSTMENT_COLUMNS>;
 
-/** The values that identify a reed in every kind of sheet. */
+/** The values that describe a reed in every kind of sheet. */
 export type ReedReference = Row<
   typeof REED_NAME_COLUMNS &
-    typeof REED_MAKE_COLUMNS & { reedId: typeof reedId }
+    typeof REED_MAKE_COLUMNS &
+    typeof REED_HISTORY_COLUMNS
 >;
 
 /** The values that date a session or an adjustment. */

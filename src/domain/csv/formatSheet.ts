@@ -1,4 +1,3 @@
-import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import Papa from 'papaparse';
 
@@ -42,7 +41,10 @@ const indexById = <R extends { id: string }>(
   records: R[],
 ): Map<string | null, R> => new Map(records.map(record => [record.id, record]));
 
-const toReedReference = (reed: ReedRecord): ReedReference => ({
+const toReedReference = (
+  reed: ReedRecord,
+  { instruments }: Journal,
+): ReedReference => ({
   reedId: reed.id,
   label: reed.label,
   box: reed.box,
@@ -50,30 +52,43 @@ const toReedReference = (reed: ReedRecord): ReedReference => ({
   cut: reed.cut,
   strength: reed.strength,
   reedInstrument: reed.instrument,
+  reedInstrumentName:
+    instruments.find(({ id }) => id === reed.instrumentId)?.name ?? null,
+  openedOn: { localDate: reed.openedOn },
+  retiredOn: reed.retiredOn,
+  retireReason: reed.retireReason,
+  reedNotes: reed.notes,
 });
 
-const toReedRows = (journal: Journal): ReedRow[] => {
-  const instruments = indexById(journal.instruments);
-  return [...journal.reeds]
-    .sort((first, second) => compareLabels(first.label, second.label))
-    .map(reed => ({
-      ...toReedReference(reed),
-      instrumentName: instruments.get(reed.instrumentId)?.name ?? null,
-      openedOn: { localDate: reed.openedOn },
-      status: reed.retiredOn ? 'retired' : 'active',
-      retiredOn: reed.retiredOn,
-      retireReason: reed.retireReason,
-      notes: reed.notes,
-    }));
+/** Gives a reed's notes once: on every row, they could exceed the import limit. */
+const createReferenceGetter = (
+  journal: Journal,
+): ((reedId: string) => ReedReference) => {
+  const referencesById = Object.fromEntries(
+    journal.reeds.map(reed => [reed.id, toReedReference(reed, journal)]),
+  );
+  return reedId => {
+    const reference = referencesById[reedId];
+    referencesById[reedId] = { ...reference, reedNotes: null };
+    return reference;
+  };
 };
 
+const toReedRows = (journal: Journal): ReedRow[] =>
+  [...journal.reeds]
+    .sort((first, second) => compareLabels(first.label, second.label))
+    .map(reed => ({
+      ...toReedReference(reed, journal),
+      status: reed.retiredOn ? 'retired' : 'active',
+    }));
+
 const toSessionRows = (journal: Journal): SessionRow[] => {
-  const reeds = keyBy(journal.reeds, 'id');
+  const getReedReference = createReferenceGetter(journal);
   const instruments = indexById(journal.instruments);
   const mouthpieces = indexById(journal.mouthpieces);
   const sessions = journal.sessions.filter(({ endedAt }) => endedAt !== null);
   return sortBy(sessions, 'startedAt').map(session => ({
-    ...toReedReference(reeds[session.reedId]),
+    ...getReedReference(session.reedId),
     ...toTimeValues(session.startedAt, session.localDate),
     id: session.id,
     durationSec: session.durationSec,
@@ -86,9 +101,9 @@ const toSessionRows = (journal: Journal): SessionRow[] => {
 };
 
 const toAdjustmentRows = (journal: Journal): AdjustmentRow[] => {
-  const reeds = keyBy(journal.reeds, 'id');
+  const getReedReference = createReferenceGetter(journal);
   return sortBy(journal.adjustments, 'adjustedAt').map(adjustment => ({
-    ...toReedReference(reeds[adjustment.reedId]),
+    ...getReedReference(adjustment.reedId),
     ...toTimeValues(adjustment.adjustedAt, adjustment.localDate),
     id: adjustment.id,
     type: adjustment.type,

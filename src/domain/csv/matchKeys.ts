@@ -1,8 +1,11 @@
+import memoize from 'lodash/memoize';
+
 import { normalizeName } from '../reedMake';
 
-/** Ignores case, spacing and how an accent is encoded. */
-export const toNameKey = (name: string): string =>
-  normalizeName(name.normalize());
+/** Ignores case, spacing and how an accent is encoded. Cached: rows repeat names. */
+export const toNameKey = memoize((name: string): string =>
+  normalizeName(name.normalize()),
+);
 
 /** As `toNameKey`, but also ignores punctuation. */
 export const toWordKey = (text: string): string =>

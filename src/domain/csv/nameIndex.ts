@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-
 import { toNameKey } from './matchKeys';
 
 export type NameIndex<R> = {
@@ -16,14 +14,13 @@ export const createNameIndex = <R>(
 ): NameIndex<R> => {
   const records: R[] = [];
   const recordsByKey = new Map<string, R[]>();
-  const getKey = memoize(toNameKey);
 
   const listByName = (name: string): R[] =>
-    recordsByKey.get(getKey(name)) ?? [];
+    recordsByKey.get(toNameKey(name)) ?? [];
 
   const addRecord = (record: R): R => {
     const name = getName(record);
-    recordsByKey.set(getKey(name), [...listByName(name), record]);
+    recordsByKey.set(toNameKey(name), [...listByName(name), record]);
     records.push(record);
     return record;
   };

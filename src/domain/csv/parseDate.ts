@@ -35,7 +35,7 @@ const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?\W+([a-z]{3,})\W+(\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^([a-z]{3,})\W+(\d\d?)(?:st|nd|rd|th)?\W+(\d{4}|\d\d)$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
-const TIME_SUFFIX = /(?:t|,?\s|\sat\s)(\d\d?:\d\d.{0,14}?)(z|[+-]\d\d:\d\d)?$/;
+const TIME_SUFFIX = /(?:t|,?\s|\sat\s)(\d\d?:\d\d.{0,14}?)(z|[+-]\d\d:?\d\d)?$/;
 const TIME_OF_DAY =
   /^(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?)?\s*(am|pm)?$/;
 
@@ -59,7 +59,11 @@ const splitDateTime = (
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')
     .split(TIME_SUFFIX);
-  return { date, time, offset };
+  return {
+    date,
+    time,
+    offset: offset?.toUpperCase().replace(/:?(\d\d)$/, ':$1'),
+  };
 };
 
 const parseYear = (text: string): number => {
@@ -127,7 +131,7 @@ export const parseDateTime = (
   const localDate = parts && toValidDate(parts);
   const timeOfDaySec = time === undefined ? undefined : parseTimeOfDay(time);
   const timestamp = offset
-    ? Date.parse(`${localDate}T${time}${offset.toUpperCase()}`)
+    ? Date.parse(`${localDate}T${time}${offset}`)
     : undefined;
   if (localDate === null || timeOfDaySec === null || Number.isNaN(timestamp)) {
     return null;

@@ -10,6 +10,7 @@ export type SheetLayout = SheetFormats &
   Pick<ColumnMatch, 'indexByField'> & { headers: string[] };
 
 const NO_VALUE = /^([-–—?]|n\/?a)$/i;
+const TOTAL_LABEL = /^(grand )?totals?:?$/i;
 
 const parseCell = (
   text: string,
@@ -52,6 +53,9 @@ export const createRowParser = <C extends Columns>(
     for (const { field, column, index, context } of fields) {
       const text = index === undefined ? '' : getCellText(row, index);
       values[field] = parseCell(text, column, context);
+    }
+    if (!values.reedId && TOTAL_LABEL.test(getCellText(row, 0))) {
+      throw new RowError('This is a row of totals.');
     }
     return values as Row<C>;
   };

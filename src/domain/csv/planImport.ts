@@ -25,6 +25,8 @@ import { sessionImporter } from './sessionImporter';
 
 export type ImportPlan = ClassifiedRows<RecordByTable[SheetKind]> & {
   kind: SheetKind;
+  /** The sheet is Reedwell's own, and so describes its reeds in full. */
+  isExport: boolean;
   /** The records of `newRows`, with the new reeds and equipment that they use. */
   records: Journal;
 };
@@ -38,33 +40,39 @@ export type ImportRequest = {
 
 type Environment = { journal: Journal; now: Timestamp; createId: () => string };
 
+/** Returns the `records` with one of `ids` that a resolver added after `storedRecords`. */
+const selectCreated = <R extends SyncedRecord>(
+  records: R[],
+  storedRecords: R[],
+  ids: (string | null)[],
+): R[] => {
+  const idSet = new Set(ids);
+  return records.slice(storedRecords.length).filter(({ id }) => idSet.has(id));
+};
+
 /** Leaves out the reeds and equipment that only a skipped row created. */
 const addReferencedRecords = (
   { reeds = [], sessions = [], adjustments = [] }: Partial<Journal>,
   context: RowContext,
 ): Journal => {
-  const referencedIds = new Set([
-    ...reeds.map(reed => reed.instrumentId),
-    ...adjustments.map(adjustment => adjustment.reedId),
-    ...sessions.flatMap(session => [
-      session.reedId,
-      session.instrumentId,
-      session.mouthpieceId,
-    ]),
-  ]);
-  const selectCreated = <R extends SyncedRecord>(
-    records: R[],
-    storedRecords: R[],
-  ): R[] =>
-    records
-      .slice(storedRecords.length)
-      .filter(({ id }) => referencedIds.has(id));
-
   const { journal } = context;
+  const reedIds = [...sessions, ...adjustments].map(({ reedId }) => reedId);
+  const newReeds = [
+    ...reeds,
+    ...selectCreated(context.reeds, journal.reeds, reedIds),
+  ];
   return {
-    instruments: selectCreated(context.instruments, journal.instruments),
-    mouthpieces: selectCreated(context.mouthpieces, journal.mouthpieces),
-    reeds: [...reeds, ...selectCreated(context.reeds, journal.reeds)],
+    instruments: selectCreated(
+      context.instruments,
+      journal.instruments,
+      [...newReeds, ...sessions].map(({ instrumentId }) => instrumentId),
+    ),
+    mouthpieces: selectCreated(
+      context.mouthpieces,
+      journal.mouthpieces,
+      sessions.map(({ mouthpieceId }) => mouthpieceId),
+    ),
+    reeds: newReeds,
     sessions,
     adjustments,
   };
@@ -99,10 +107,13 @@ export const planImport = async (
       return answers.instrument ?? 'other';
     },
   };
-  const context: RowContext = {
+  const equipmentContext = {
     ...importContext,
-    ...createReedResolver(importContext),
     ...createEquipmentResolver(importContext),
+  };
+  const context = {
+    ...equipmentContext,
+    ...createReedResolver(equipmentContext),
   };
 
   const { kind, indexByField } = match;
@@ -120,5 +131,10 @@ export const planImport = async (
     return { topic: 'instrument', reedLabels: labelsWithoutInstrument };
   }
   const newRecords = { [kind]: rows.newRows.map(row => row.record) };
-  return { ...rows, kind, records: addReferencedRecords(newRecords, context) };
+  return {
+    ...rows,
+    kind,
+    isExport: 'reedId' in indexByField,
+    records: addReferencedRecords(newRecords, context),
+  };
 };

@@ -1,20 +1,11 @@
 import type { LocalDate, ReedRecord } from '../records';
 import { getMakeKey } from '../reedMake';
 
-import { REED_COLUMNS, type ReedRow } from './columns';
+import { buildReferencedReed } from './buildReferencedReed';
+import { REED_COLUMNS } from './columns';
 import type { Importer } from './importer';
 import { toNameKey } from './matchKeys';
-import { buildReferencedReed, hasCompatibleDetails } from './reedResolver';
-
-const getRetiredOn = (
-  { retiredOn, status }: ReedRow,
-  today: LocalDate,
-): LocalDate | null => {
-  if (typeof retiredOn === 'string') {
-    return retiredOn;
-  }
-  return retiredOn || status === 'retired' ? today : null;
-};
+import { hasCompatibleDetails } from './reedResolver';
 
 /** A reed opened `today` proves nothing: that is the default for an undated row. */
 const isOpenedAfterRetirement = (
@@ -28,19 +19,9 @@ export const reedImporter: Importer<typeof REED_COLUMNS, ReedRecord> = {
   idField: 'reedId',
 
   buildRecord: (row, context) => {
-    const retiredOn = getRetiredOn(row, context.today);
-    const openedOn = row.openedOn?.localDate ?? retiredOn ?? context.today;
-    const reed = buildReferencedReed(row, openedOn, context);
-    const record = {
-      ...reed,
-      instrumentId: row.instrumentName
-        ? context.resolveInstrument(row.instrumentName, reed.instrument).id
-        : null,
-      retiredOn,
-      retireReason: retiredOn ? row.retireReason : null,
-      notes: row.notes ?? '',
-    };
-    return { record, reedLabel: reed.label };
+    const retiredOn = row.retiredOn || row.status === 'retired';
+    const record = buildReferencedReed({ ...row, retiredOn }, context);
+    return { record, reedLabel: record.label };
   },
 
   listDuplicateRules: ({ today }) => [

@@ -1,7 +1,9 @@
 import type { LocalDate, ReedRecord } from '../records';
 import { normalizeStrength } from '../reedMake';
 
+import { buildReferencedReed } from './buildReferencedReed';
 import type { ReedReference } from './columns';
+import type { EquipmentResolver } from './equipmentResolver';
 import { RowError } from './errors';
 import type { ImportContext } from './importContext';
 import { toNameKey } from './matchKeys';
@@ -32,30 +34,6 @@ export const hasCompatibleDetails = (
     return !firstText || !secondText || toKey(firstText) === toKey(secondText);
   });
 
-/** An active reed with only what `reference` says about it. */
-export const buildReferencedReed = (
-  reference: ReedReference,
-  openedOn: LocalDate,
-  context: ImportContext,
-): ReedRecord => ({
-  ...context.createSyncFields(reference.reedId),
-  label: reference.label,
-  instrument:
-    reference.reedInstrument ?? context.getFallbackInstrument(reference.label),
-  instrumentId: null,
-  brand: reference.brand ?? '',
-  cut: reference.cut ?? '',
-  strength: reference.strength ?? '',
-  box: reference.box ?? '',
-  openedOn,
-  routineId: null,
-  isBreakInSkipped: false,
-  retiredOn: null,
-  retireReason: null,
-  notes: '',
-  createdAt: context.now,
-});
-
 const isInUseOn = (reed: ReedRecord, date: LocalDate): boolean =>
   reed.openedOn <= date && (reed.retiredOn === null || date <= reed.retiredOn);
 
@@ -81,7 +59,24 @@ const selectReed = (
   return reedsInUse[0];
 };
 
-export const createReedResolver = (context: ImportContext): ReedResolver => {
+/** Once a row says that `reed` is from box A, a row from box B is another reed. */
+const mergeReference = (
+  reed: ReedRecord,
+  reference: ReedReference,
+  date: LocalDate,
+): void => {
+  for (const field of DETAIL_FIELDS) {
+    reed[field] ||= reference[field] ?? '';
+  }
+  reed.notes ||= reference.reedNotes ?? '';
+  if (!reference.openedOn && date < reed.openedOn) {
+    reed.openedOn = date;
+  }
+};
+
+export const createReedResolver = (
+  context: ImportContext & EquipmentResolver,
+): ReedResolver => {
   const index = createNameIndex(
     context.journal.reeds.map(reed => ({ ...reed })),
     reed => reed.label,
@@ -97,16 +92,9 @@ export const createReedResolver = (context: ImportContext): ReedResolver => {
       : selectReed(index.listByName(reference.label), reference, date);
     const reed =
       knownReed ??
-      index.addRecord(buildReferencedReed(reference, date, context));
+      index.addRecord(buildReferencedReed(reference, context, date));
     reedsById.set(reed.id, reed);
-
-    // Once a row says that the reed is from box A, a row from box B is another reed.
-    for (const field of DETAIL_FIELDS) {
-      reed[field] ||= reference[field] ?? '';
-    }
-    if (date < reed.openedOn) {
-      reed.openedOn = date;
-    }
+    mergeReference(reed, reference, date);
     return reed;
   };
 

@@ -36,15 +36,17 @@ export const ExportSection = (): ReactElement => {
   }, 'Couldn’t export that. Please try again.');
 
   const renderRow = (kind: SheetKind, rowCount: number): ReactElement => {
+    const heading = { icon: SHEET_ICONS[kind], title: SHEET_LABELS[kind] };
+    if (rowCount === 0) {
+      return <ListRow key={kind} {...heading} subtitle="None yet" />;
+    }
     const countText = formatRecordCount(kind, rowCount);
     return (
       <ListRow
         key={kind}
-        icon={SHEET_ICONS[kind]}
-        title={SHEET_LABELS[kind]}
-        subtitle={rowCount > 0 ? countText : 'None yet'}
+        {...heading}
+        subtitle={countText}
         accessibilityLabel={`Export ${countText}`}
-        isDisabled={rowCount === 0}
         value={
           shareSheet.isRunning && kind === lastKind ? (
             <ActivityIndicator aria-label="Exporting" color={colors.accent} />
@@ -63,7 +65,15 @@ export const ExportSection = (): ReactElement => {
       <QueryContent query={rowCounts}>
         {counts => (
           <ListGroup>
-            {SHEET_KINDS.map(kind => renderRow(kind, counts[kind]))}
+            {counts.reeds > 0 ? (
+              SHEET_KINDS.map(kind => renderRow(kind, counts[kind]))
+            ) : (
+              <ListRow
+                icon={Share}
+                title="Nothing to export yet"
+                subtitle="Add a reed, or import your history."
+              />
+            )}
           </ListGroup>
         )}
       </QueryContent>

@@ -19,7 +19,7 @@ import { StepHeading } from './StepHeading';
 
 const GROUP_CAPTIONS: Record<RowGroup, { withRows: string; empty: string }> = {
   newRows: {
-    withRows: 'These will be added to your journal.',
+    withRows: 'Nothing is saved until you tap Import.',
     empty: 'This sheet has nothing new to add.',
   },
   duplicateRows: {
@@ -61,8 +61,8 @@ export const PreviewStep = ({
   );
   const rows: PlanRow[] = plan[group];
   const hasNewRows = plan.newRows.length > 0;
-  const relatedRecords = { ...plan.records, [plan.kind]: [] };
-  const relatedText = describeRecords(relatedRecords);
+  const hasIncompleteReeds =
+    plan.kind !== 'reeds' && !plan.isExport && plan.records.reeds.length > 0;
 
   const header = (
     <View style={styles.header}>
@@ -70,21 +70,14 @@ export const PreviewStep = ({
         title={hasNewRows ? 'Ready to import' : 'Nothing to add'}
         message={
           hasNewRows
-            ? 'Nothing has been saved yet.'
+            ? `This will add ${describeRecords(plan.records)}.`
             : 'Your journal stays as it is.'
         }
       />
-      {relatedText !== '' && (
-        <Notice
-          title={`Also adds ${relatedText}`}
-          message={
-            relatedRecords.reeds.length > 0
-              ? 'Have a sheet of reeds too? Import that first: a reed’s notes and dates can’t be imported once it’s here.'
-              : 'You can rename them in Instruments & mouthpieces.'
-          }
-        />
-      )}
       <RowGroupPicker plan={plan} value={group} onChange={setGroup} />
+      {group === 'newRows' && hasIncompleteReeds && (
+        <Notice message="Have a sheet of reeds too? Import that one first, so that they get their details." />
+      )}
       <Typography variant="caption" color="textSecondary">
         {GROUP_CAPTIONS[group][rows.length > 0 ? 'withRows' : 'empty']}
       </Typography>

@@ -72,6 +72,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       flex: 1,
       justifyContent: 'flex-start',
       paddingVertical: spacing.md,
+      paddingHorizontal: spacing.sm,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.card,

@@ -8,6 +8,8 @@ export const SHEET_LABELS: Record<SheetKind, string> = {
   adjustments: 'Adjustments',
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const RECORD_NAMES: Record<keyof Journal, string> = {
   sessions: 'session',
   adjustments: 'adjustment',
@@ -25,7 +27,8 @@ export const formatList = (items: string[]): string =>
 export const formatRecordCount = (
   table: keyof Journal,
   count: number,
-): string => formatCount(count, RECORD_NAMES[table]);
+): string =>
+  formatCount(count, RECORD_NAMES[table]).replace(' ', NO_BREAK_SPACE);
 
 /** `12 sessions, 3 reeds and 1 instrument`; empty without records. */
 export const describeRecords = (records: Journal): string =>
