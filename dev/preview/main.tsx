@@ -13,6 +13,9 @@ if (new URLSearchParams(window.location.search).has('demo')) {
   window.history.replaceState(null, '', '/');
 }
 
+// A phone has its fonts offline; a browser would fetch each on first use.
+document.fonts.forEach(font => font.load());
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App services={services} />,
 );
