@@ -13,6 +13,8 @@ export type ServerInstance = {
   start: (overrides?: ServerEnvironment) => Promise<void>;
   /** Resolves once the process has exited. The default signal is SIGKILL. */
   kill: (signal?: NodeJS.Signals) => Promise<void>;
+  /** `kill`, then `start`. */
+  restart: (overrides?: ServerEnvironment) => Promise<void>;
   getProcessId: () => number | undefined;
   /** Standard output and error of every run so far. */
   getLog: () => string;
@@ -69,6 +71,10 @@ export const createServerInstance = async (
     url,
     start,
     kill,
+    restart: async overrides => {
+      await kill();
+      await start(overrides);
+    },
     getProcessId: () => currentChild?.pid,
     getLog: () => log,
   };
