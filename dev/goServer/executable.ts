@@ -8,6 +8,7 @@ import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../utils/paths';
 
 export type ServerEnvironment = Record<string, string>;
 
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 export const EXECUTABLE_PATH = path.join(BUILD_DIRECTORY, 'reedwell');
 
 const executeFile = promisify(execFile);
@@ -17,7 +18,7 @@ export const buildExecutable = once(async (): Promise<void> => {
   await executeFile(
     'go',
     ['build', '-buildvcs=false', '-o', EXECUTABLE_PATH, './cmd/reedwell'],
-    { cwd: path.join(PROJECT_DIRECTORY, 'server') },
+    { cwd: SERVER_DIRECTORY },
   );
 });
 
