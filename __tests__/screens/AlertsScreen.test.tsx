@@ -8,9 +8,9 @@ import {
 
 import type { NotificationPermission } from '@services/types';
 
+import { mockAppState } from '../support/appState';
 import { pressButton, renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
-import { mockAppState } from '../support/sessions';
 
 const GRANTED = { isGranted: true, canScheduleExactly: true };
 

@@ -4,6 +4,7 @@ import { deleteReed } from '@database/reedWrites';
 import { updateRecord } from '@database/writes';
 import type { ReedRecord } from '@domain/records';
 
+import { chooseOption } from '../support/interactions';
 import {
   buildInstrument,
   buildMouthpiece,
@@ -12,7 +13,6 @@ import {
   buildReedRecord,
 } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
-import { chooseOption } from '../support/sessions';
 
 const clarinet = buildInstrument({ name: 'Buffet R13' });
 const unplayedClarinet = buildInstrument({ name: 'Yamaha 255' });

@@ -11,7 +11,9 @@ import { startSession, stopSession } from '@database/runningSession';
 import { updateRecord } from '@database/writes';
 import type { Session } from '@domain/records';
 
+import { setClock } from '../support/clock';
 import { insertRecords } from '../support/database';
+import { chooseOption } from '../support/interactions';
 import {
   buildMouthpiece,
   buildRatedSessions,
@@ -19,7 +21,6 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { chooseOption, setClock } from '../support/sessions';
 
 const V12 = { brand: 'Vandoren', cut: 'V12', strength: '3.5' };
 const deletedMouthpiece = buildMouthpiece({ name: 'B40', deleted: true });

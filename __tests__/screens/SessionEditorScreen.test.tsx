@@ -4,6 +4,8 @@ import type { RootStackParamList } from '@/types/navigation';
 import { fetchRecords } from '@database/queries';
 import type { RecordSet } from '@domain/records';
 
+import { setClock } from '../support/clock';
+import { chooseOption, pressButtonTwice } from '../support/interactions';
 import {
   buildInstrument,
   buildReedRecord,
@@ -11,7 +13,6 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { chooseOption, pressButtonTwice, setClock } from '../support/sessions';
 
 const routine = buildRoutine();
 const reed = buildReedRecord({ routineId: routine.id });

@@ -8,6 +8,9 @@ import {
 import { fetchRecords } from '@database/queries';
 import type { InstrumentType, RecordSet, Session } from '@domain/records';
 
+import { mockAppState } from '../support/appState';
+import { setClock } from '../support/clock';
+import { chooseOption } from '../support/interactions';
 import {
   buildBreakInSession,
   buildInstrument,
@@ -16,12 +19,7 @@ import {
   buildRoutine,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import {
-  chooseOption,
-  getRunningFields,
-  mockAppState,
-  setClock,
-} from '../support/sessions';
+import { getRunningFields } from '../support/sessions';
 import { createTickRecorder } from '../support/timerTick';
 
 const routine = buildRoutine();

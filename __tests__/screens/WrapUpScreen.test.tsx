@@ -4,19 +4,16 @@ import { fetchRecords, findRecord } from '@database/queries';
 import { findRunningSession } from '@database/runningSession';
 import type { ReedRecord } from '@domain/records';
 
+import { mockAppState } from '../support/appState';
+import { setClock } from '../support/clock';
 import { failNextWrite } from '../support/database';
+import { chooseOption, pressButtonTwice } from '../support/interactions';
 import {
   buildBreakInSession,
   buildReedRecord,
   buildRoutine,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import {
-  chooseOption,
-  mockAppState,
-  pressButtonTwice,
-  setClock,
-} from '../support/sessions';
 
 const routine = buildRoutine();
 const reed = buildReedRecord({ label: 'Box B #2', routineId: routine.id });

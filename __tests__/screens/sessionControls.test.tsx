@@ -3,14 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { fetchRecords } from '@database/queries';
 import { findRunningSession } from '@database/runningSession';
 
+import { setClock } from '../support/clock';
+import { chooseOption, pressButtonTwice } from '../support/interactions';
 import { buildReedRecord, buildSession } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
-import {
-  chooseOption,
-  getRunningFields,
-  pressButtonTwice,
-  setClock,
-} from '../support/sessions';
+import { getRunningFields } from '../support/sessions';
 
 const STALE_SEC = 7 * 3600;
 const START_SECOND_REED = 'Start session on Box A #2';

@@ -6,6 +6,8 @@ import type { Session } from '@domain/records';
 import type { LocalNotification } from '@services/types';
 import { preferencesChanged } from '@store/preferencesSlice';
 
+import { mockAppState } from '../support/appState';
+import { setClock } from '../support/clock';
 import {
   buildBreakInSession,
   buildReedRecord,
@@ -13,7 +15,6 @@ import {
 } from '../support/records';
 import { createTestRuntime } from '../support/runtime';
 import { createTestServices } from '../support/services';
-import { mockAppState, setClock } from '../support/sessions';
 
 const NOW = '2027-01-08T10:00Z';
 const routine = buildRoutine();
