@@ -12,6 +12,7 @@ import {
   buildBreakInSession,
   buildReedRecord,
   buildRoutine,
+  buildSession,
 } from '../support/records';
 import { createTestRuntime } from '../support/runtime';
 import { createTestServices } from '../support/services';
@@ -138,6 +139,31 @@ describe('the daily reminder', () => {
     await enableReminder();
 
     expect(getScheduled()[0].triggerAt).toBe(Date.parse('2027-01-09T18:00Z'));
+  });
+
+  it('skips today while a session runs', async () => {
+    const { database, enableReminder, getScheduled } = await startAlerts();
+    await enableReminder();
+
+    await startSession(database, reed.id, Date.parse('2027-01-08T17:58Z'));
+
+    await waitFor(() =>
+      expect(getScheduled()[0].triggerAt).toBe(Date.parse('2027-01-09T18:00Z')),
+    );
+  });
+
+  it('is kept when the running session has been forgotten', async () => {
+    const { enableReminder, getScheduled } = await startAlerts([
+      buildSession({
+        reedId: reed.id,
+        startedAt: Date.parse('2027-01-08T09:00Z'),
+        endedAt: null,
+      }),
+    ]);
+
+    await enableReminder();
+
+    expect(getScheduled()[0].triggerAt).toBe(Date.parse('2027-01-08T18:00Z'));
   });
 
   it('is cancelled when the last due reed retires', async () => {

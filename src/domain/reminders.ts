@@ -6,8 +6,9 @@ import { formatCount } from '@utils/formatNumber';
 
 import { getBreakInDayStatus } from './breakIn';
 import { addDays, toLocalDate } from './calendar';
-import type { LocalDate, Timestamp } from './records';
+import type { LocalDate, Session, Timestamp } from './records';
 import type { Reed } from './reed';
+import { isSessionStale } from './session';
 
 /** Reminders are scheduled ahead because the app may not run on those days. */
 export const REMINDER_DAY_COUNT = 14;
@@ -61,3 +62,16 @@ export const planReminders = (
     }))
     .filter(({ triggerAt }) => triggerAt > now);
 };
+
+/**
+ * Omits the reminders that could sound during `runningSession` or its recording.
+ * Later ones stay, in case the timer is forgotten.
+ */
+export const omitRemindersDuring = (
+  runningSession: Session | null,
+  reminders: Reminder[],
+): Reminder[] =>
+  reminders.filter(
+    ({ triggerAt }) =>
+      !runningSession || isSessionStale(runningSession.startedAt, triggerAt),
+  );

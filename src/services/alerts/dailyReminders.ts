@@ -1,9 +1,9 @@
+import type { Database } from '@nozbe/watermelondb';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import {
   concatMap,
   distinctUntilChanged,
-  map,
   of,
   switchMap,
   type Observable,
@@ -11,7 +11,9 @@ import {
 
 import { observeQuery } from '@database/observeQuery';
 import { fetchReedsInRotation, REED_TABLES } from '@database/reedQueries';
+import { findRunningSession } from '@database/runningSession';
 import {
+  omitRemindersDuring,
   planReminders,
   REMINDER_DAY_COUNT,
   type Reminder,
@@ -22,6 +24,17 @@ import { logError } from '@utils/logError';
 import type { CoreRuntime } from '../runtime';
 import type { Notifications } from '../types';
 
+const fetchReminders = async (
+  database: Database,
+  reminderTime: string,
+): Promise<Reminder[]> => {
+  const reeds = await fetchReedsInRotation(database);
+  return omitRemindersDuring(
+    await findRunningSession(database),
+    planReminders(reeds, reminderTime, Date.now()),
+  );
+};
+
 /** Emits the upcoming reminders, and again whenever they change. */
 export const observeReminders = ({
   database,
@@ -30,8 +43,8 @@ export const observeReminders = ({
   observeState(store, state => state.preferences.reminderTime).pipe(
     switchMap(reminderTime =>
       reminderTime
-        ? observeQuery(database, REED_TABLES, fetchReedsInRotation).pipe(
-            map(reeds => planReminders(reeds, reminderTime, Date.now())),
+        ? observeQuery(database, REED_TABLES, () =>
+            fetchReminders(database, reminderTime),
           )
         : of([]),
     ),
