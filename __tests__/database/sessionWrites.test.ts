@@ -6,6 +6,7 @@ import {
   saveSession,
   saveWrapUp,
 } from '@database/sessionWrites';
+import { updateRecord } from '@database/writes';
 import type { SessionInput } from '@domain/sessionForm';
 
 import { createTestDatabase } from '../support/database';
@@ -113,9 +114,10 @@ describe('saveSession', () => {
 });
 
 describe('correctSessionDuration', () => {
-  const correctDuration = async (durationSec: number) => {
+  const stoppedAt = Date.parse('2027-01-04T02:05Z');
+  const correctDuration = async (durationSec: number, now = stoppedAt) => {
     const { database } = await createJournal();
-    await correctSessionDuration(database, session, durationSec);
+    await correctSessionDuration(database, session, durationSec, now);
     return findRecord(database, 'sessions', session.id);
   };
 
@@ -126,9 +128,18 @@ describe('correctSessionDuration', () => {
     });
   });
 
-  it('keeps the end of a lengthened session', async () => {
+  it('keeps the start of a session lengthened long after it ended', async () => {
+    const nextDay = Date.parse('2027-01-05T10:00Z');
+
+    expect(await correctDuration(3 * 3600, nextDay)).toMatchObject({
+      startedAt: session.startedAt,
+      localDate: '2027-01-04',
+    });
+  });
+
+  it('starts a session earlier rather than end it in the future', async () => {
     expect(await correctDuration(900)).toMatchObject({
-      endedAt: session.endedAt,
+      endedAt: stoppedAt,
       durationSec: 900,
     });
   });
@@ -157,6 +168,24 @@ describe('saveWrapUp', () => {
     );
 
     expect((await findReed(database, reed.id))?.retiredOn).toBe('2027-01-08');
+  });
+
+  it('keeps the date and reason of a reed that has retired meanwhile', async () => {
+    const { database } = await createJournal();
+    const expected = {
+      retiredOn: '2027-01-07',
+      retireReason: 'chipped',
+    } as const;
+    await updateRecord(database, 'reeds', reed.id, expected);
+
+    await saveWrapUp(
+      database,
+      session.id,
+      { ...values, shouldRetire: true },
+      '2027-01-08',
+    );
+
+    expect(await findReed(database, reed.id)).toMatchObject(expected);
   });
 });
 

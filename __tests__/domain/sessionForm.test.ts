@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 
-import { createSessionSchema, toDurationText } from '@domain/sessionForm';
+import {
+  createSessionSchema,
+  durationFormSchema,
+  toDurationText,
+  toSessionFormValues,
+} from '@domain/sessionForm';
 
 import { buildSession } from '../support/records';
 
 const NOW = Date.parse('2027-01-08T10:00Z');
 const LAST_WEEK = Date.parse('2027-01-01T10:00Z');
-const schema = createSessionSchema(() => NOW);
+const schema = createSessionSchema(null, () => NOW);
 
 const parseDuration = (
   minutes: string,
@@ -55,5 +60,31 @@ describe('a typed duration', () => {
     expect(parseDuration('10', '1', NOW - 600_000).error?.issues).toMatchObject(
       [{ message: 'A session can’t end in the future.' }],
     );
+  });
+});
+
+it('refuses a duration corrected to zero', () => {
+  const result = durationFormSchema.safeParse({
+    durationSec: toDurationText(0),
+  });
+
+  expect(result.error?.issues).toMatchObject([{ path: ['durationSec'] }]);
+});
+
+describe.each([
+  ['of 0 s', buildSession({ startedAt: LAST_WEEK, durationSec: 0 })],
+  ['that ends in the future', buildSession({ startedAt: NOW })],
+])('a stored session %s', (_description, session) => {
+  const editSchema = createSessionSchema(session, () => NOW);
+  const values = toSessionFormValues(session);
+
+  it('can be rated', () => {
+    expect(editSchema.safeParse({ ...values, rating: 4 }).success).toBe(true);
+  });
+
+  it('is refused once its start changes', () => {
+    const startedAt = session.startedAt + 60_000;
+
+    expect(editSchema.safeParse({ ...values, startedAt }).success).toBe(false);
   });
 });

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fetchRecords } from '@database/queries';
+import { updateRecord } from '@database/writes';
 
 import { failNextWrite } from '../support/database';
 import { buildReedRecord, buildRoutine } from '../support/records';
@@ -35,9 +36,11 @@ it('saves a new routine with its steps', async () => {
   await pressButton('Done');
   await pressButton('Save routine');
 
-  expect(await fetchRecords(database, 'routines')).toMatchObject([
-    { name: 'Quick', steps: [{ day: 1, minutes: 8, instruction: '' }] },
-  ]);
+  await waitFor(async () =>
+    expect(await fetchRecords(database, 'routines')).toMatchObject([
+      { name: 'Quick', steps: [{ day: 1, minutes: 8, instruction: '' }] },
+    ]),
+  );
 });
 
 it('refuses a routine without steps', async () => {
@@ -79,6 +82,24 @@ it('asks before leaving with changes', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
+it('keeps a name that another device stored meanwhile', async () => {
+  const { database } = await openRoutine();
+  await pressButton('Options for step 2');
+  await pressButton('Remove');
+
+  await act(() =>
+    updateRecord(database, 'routines', routine.id, { name: 'Renamed' }),
+  );
+  await screen.findByDisplayValue('Renamed');
+  await pressButton('Save routine');
+
+  await waitFor(async () =>
+    expect(await fetchRecords(database, 'routines')).toMatchObject([
+      { name: 'Renamed', steps: [routine.steps[0]] },
+    ]),
+  );
+});
+
 it('keeps the form when the write fails', async () => {
   const { database } = await openRoutine();
   await fillField('Name', 'Renamed');
@@ -96,7 +117,9 @@ it('deletes an unused routine after a confirmation', async () => {
   await pressButton('Delete routine');
   await pressButton('Delete');
 
-  expect(await fetchRecords(database, 'routines')).toEqual([]);
+  await waitFor(async () =>
+    expect(await fetchRecords(database, 'routines')).toEqual([]),
+  );
 });
 
 it.each([

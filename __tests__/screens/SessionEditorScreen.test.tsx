@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/types/navigation';
 import { fetchRecords } from '@database/queries';
+import { updateRecord } from '@database/writes';
 import type { RecordSet } from '@domain/records';
 
 import { setClock } from '../support/clock';
@@ -43,7 +44,7 @@ const openEditor = async (
     );
     return fetchRecords(database, 'sessions');
   };
-  return { fetchSessionsAfterClose };
+  return { database, fetchSessionsAfterClose };
 };
 
 const openStoredSession = (records: RecordSet = {}) =>
@@ -134,5 +135,35 @@ describe('editing a session', () => {
     await pressButton('Delete session');
 
     expect(await fetchSessionsAfterClose()).toEqual([]);
+  });
+});
+
+describe('after another device edits the notes', () => {
+  const rateDuringRemoteEdit = async () => {
+    const editor = await openStoredSession();
+    await chooseOption('3 stars');
+    await act(() =>
+      updateRecord(editor.database, 'sessions', session.id, { notes: 'Dull' }),
+    );
+    await screen.findByDisplayValue('Dull');
+    return editor;
+  };
+
+  it('saves both edits', async () => {
+    const { fetchSessionsAfterClose } = await rateDuringRemoteEdit();
+
+    await pressButton('Save session');
+
+    expect(await fetchSessionsAfterClose()).toMatchObject([
+      { rating: 3, notes: 'Dull' },
+    ]);
+  });
+
+  it('still asks before dropping the local edit', async () => {
+    await rateDuringRemoteEdit();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 });

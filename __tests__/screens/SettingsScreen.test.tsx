@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fetchSettings } from '@database/settings';
 
+import { chooseOption } from '../support/interactions';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
 describe('appearance', () => {
@@ -12,17 +13,21 @@ describe('appearance', () => {
   ])('stores the choice of %s', async (name, expected) => {
     const { database } = await renderApp({ tab: 'Settings' });
 
-    await userEvent.press(screen.getByRole('radio', { name }));
+    await chooseOption(name);
 
-    expect(await fetchSettings(database)).toMatchObject(expected);
+    await waitFor(async () =>
+      expect(await fetchSettings(database)).toMatchObject(expected),
+    );
   });
 
   it('applies the theme to what the platform draws', async () => {
     const { services } = await renderApp({ tab: 'Settings' });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    await chooseOption('Dark');
 
-    expect(services.system.setColorScheme).toHaveBeenLastCalledWith('dark');
+    await waitFor(() =>
+      expect(services.system.setColorScheme).toHaveBeenLastCalledWith('dark'),
+    );
   });
 });
 
@@ -41,9 +46,11 @@ describe('retire rules', () => {
     await pressButton('Increase minimum average');
     await pressButton('Save rules');
 
-    expect(await fetchSettings(database)).toMatchObject({
-      retireMinRating: 2.8,
-    });
+    await waitFor(async () =>
+      expect(await fetchSettings(database)).toMatchObject({
+        retireMinRating: 2.8,
+      }),
+    );
   });
 
   it.each([
@@ -55,7 +62,9 @@ describe('retire rules', () => {
     await fillField('Hours limit', text);
     await pressButton('Save rules');
 
-    expect(await fetchSettings(database)).toMatchObject({ retireMaxHours });
+    await waitFor(async () =>
+      expect(await fetchSettings(database)).toMatchObject({ retireMaxHours }),
+    );
   });
 
   it.each(['0', 'ten', '10001'])(

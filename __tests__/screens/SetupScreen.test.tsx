@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fetchRecords } from '@database/queries';
 
 import { failNextWrite } from '../support/database';
+import { chooseOption } from '../support/interactions';
 import { buildInstrument, buildMouthpiece } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
@@ -18,12 +19,14 @@ it('adds an instrument of the chosen type', async () => {
 
   await pressButton('Add instrument');
   await fillField('Name', 'Fox 240');
-  await userEvent.press(screen.getByRole('radio', { name: 'Bassoon' }));
+  await chooseOption('Bassoon');
   await pressButton('Save instrument');
 
-  expect(await fetchRecords(database, 'instruments')).toMatchObject([
-    { name: 'Fox 240', type: 'bassoon' },
-  ]);
+  await waitFor(async () =>
+    expect(await fetchRecords(database, 'instruments')).toMatchObject([
+      { name: 'Fox 240', type: 'bassoon' },
+    ]),
+  );
 });
 
 it('refuses a blank name', async () => {

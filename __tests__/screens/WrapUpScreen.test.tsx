@@ -2,7 +2,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fetchRecords, findRecord } from '@database/queries';
 import { findRunningSession } from '@database/runningSession';
-import type { ReedRecord } from '@domain/records';
+import { updateRecord } from '@database/writes';
+import type { ReedRecord, Session } from '@domain/records';
 
 import { mockAppState } from '../support/appState';
 import { setClock } from '../support/clock';
@@ -22,6 +23,7 @@ const nextReed = buildReedRecord({ label: 'Box B #3', routineId: routine.id });
 const openWrapUp = async ({
   durationSec = 300,
   otherReeds = [] as ReedRecord[],
+  otherSessions = [] as Session[],
 } = {}) => {
   setClock('2027-01-08T10:00Z');
   const session = buildBreakInSession(routine, {
@@ -33,12 +35,13 @@ const openWrapUp = async ({
     records: {
       routines: [routine],
       reeds: [reed, ...otherReeds],
-      sessions: [session],
+      sessions: [session, ...otherSessions],
     },
     route: { name: 'WrapUp', params: { sessionId: session.id } },
   });
   return {
     database,
+    sessionId: session.id,
     fetchSession: () => findRecord(database, 'sessions', session.id),
     waitUntilClosed: () =>
       waitFor(() =>
@@ -114,6 +117,21 @@ describe('leaving without saving', () => {
     });
   });
 
+  it('keeps a rating that another device stored meanwhile', async () => {
+    const { database, sessionId, fetchSession, waitUntilClosed } =
+      await openWrapUp();
+    await fillField('Notes', 'Stuffy');
+
+    await act(() =>
+      updateRecord(database, 'sessions', sessionId, { rating: 4 }),
+    );
+    await screen.findByRole('radio', { name: '4 stars', checked: true });
+    await pressButton('Minimise');
+    await waitUntilClosed();
+
+    expect(await fetchSession()).toMatchObject({ rating: 4, notes: 'Stuffy' });
+  });
+
   it('stores typed notes when the app goes to the background', async () => {
     const setAppState = mockAppState();
     const { fetchSession } = await openWrapUp();
@@ -164,6 +182,19 @@ describe('the step outcome', () => {
 
     expect(
       await screen.findByText('It needs at least 4 min in one session.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says why a second step on one day did not count', async () => {
+    const earlierStep = buildBreakInSession(routine, {
+      reedId: reed.id,
+      startedAt: Date.parse('2027-01-08T08:00Z'),
+    });
+
+    await openWrapUp({ otherSessions: [earlierStep] });
+
+    expect(
+      await screen.findByText('Only one step counts each day.'),
     ).toBeOnTheScreen();
   });
 

@@ -2,7 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 
 import { toSessionStep } from '@domain/breakIn';
 import { toLocalDate } from '@domain/calendar';
-import type { LocalDate, Recording, Session } from '@domain/records';
+import type { LocalDate, Recording, Session, Timestamp } from '@domain/records';
 import { retireReed } from '@domain/reedLifecycle';
 import { getCorrectedStart } from '@domain/session';
 import {
@@ -82,8 +82,9 @@ export const correctSessionDuration = (
   database: Database,
   session: Session,
   durationSec: number,
+  now: Timestamp,
 ): Promise<void> => {
-  const startedAt = getCorrectedStart(session, durationSec);
+  const startedAt = getCorrectedStart(session.startedAt, durationSec, now);
   const input = { ...toSessionFormValues(session), startedAt, durationSec };
   return saveSession(database, input, session.id);
 };
@@ -98,9 +99,10 @@ export const saveWrapUp = (
   database.write(async () => {
     const session = await getSession(database, sessionId);
     const reed = await findRecord(database, 'reeds', session.reedId);
+    const isInRotation = reed?.retiredOn === null;
     await saveRecords(database, {
       sessions: [{ ...session, rating, notes }],
-      reeds: reed && shouldRetire ? [retireReed(reed, today)] : [],
+      reeds: shouldRetire && isInRotation ? [retireReed(reed, today)] : [],
     });
   });
 

@@ -40,9 +40,17 @@ export const getEndTimeError = (
 ): string | null =>
   endedAt > now ? 'A session can’t end in the future.' : null;
 
-/** Added time goes before the start, because the session has only just ended. */
-export const getCorrectedStart = (
-  session: Session,
+export const getTimingError = (
+  startedAt: Timestamp,
   durationSec: number,
-): Timestamp =>
-  session.startedAt - Math.max(0, durationSec - session.durationSec) * 1000;
+  now: Timestamp,
+): string | null =>
+  getDurationError(durationSec) ??
+  getEndTimeError(startedAt + durationSec * 1000, now);
+
+/** Moves `startedAt` back only if the session would otherwise end after `now`. */
+export const getCorrectedStart = (
+  startedAt: Timestamp,
+  durationSec: number,
+  now: Timestamp,
+): Timestamp => Math.min(startedAt, now - durationSec * 1000);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NOTES_LENGTH, MAX_RATING, MIN_RATING } from './limits';
 import type { Session, Timestamp } from './records';
-import { getDurationError, getEndTimeError } from './session';
+import { getDurationError, getTimingError } from './session';
 import { createTextSchema } from './text';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
@@ -19,21 +19,24 @@ const isWholeNumberOrBlank = (text: string): boolean => /^\d*$/.test(text);
 
 const durationSchema = z
   .object({ minutes: z.string().trim(), seconds: z.string().trim() })
-  .refine(
-    ({ minutes, seconds }) => minutes !== '' || seconds !== '',
-    'Enter how long you played.',
-  )
-  .refine(
-    ({ minutes, seconds }) => [minutes, seconds].every(isWholeNumberOrBlank),
-    'Use whole numbers, such as 25.',
-  )
-  .transform(({ minutes, seconds }) => Number(minutes) * 60 + Number(seconds))
-  .superRefine((durationSec, context) => {
-    const message = getDurationError(durationSec);
-    if (message) {
-      context.addIssue({ code: 'custom', message, continue: false });
-    }
-  });
+  .refine(({ minutes, seconds }) => minutes !== '' || seconds !== '', {
+    error: 'Enter how long you played.',
+    abort: true,
+  })
+  .refine(text => Object.values(text).every(isWholeNumberOrBlank), {
+    error: 'Use whole numbers, such as 25.',
+    abort: true,
+  })
+  .transform(({ minutes, seconds }) => Number(minutes) * 60 + Number(seconds));
+
+const addDurationIssue = (
+  context: z.RefinementCtx,
+  message: string | null,
+): void => {
+  if (message) {
+    context.addIssue({ code: 'custom', path: ['durationSec'], message });
+  }
+};
 
 const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING).nullable();
 
@@ -48,10 +51,15 @@ export const wrapUpSchema = z.object({
   shouldRetire: z.boolean(),
 });
 
-export const durationFormSchema = z.object({ durationSec: durationSchema });
+export const durationFormSchema = z
+  .object({ durationSec: durationSchema })
+  .superRefine(({ durationSec }, context) =>
+    addDurationIssue(context, getDurationError(durationSec)),
+  );
 
-const sessionSchema = durationFormSchema.extend({
+const sessionSchema = z.object({
   startedAt: z.number(),
+  durationSec: durationSchema,
   reedId: z.string().min(1, 'Choose a reed.'),
   /** Null when the player has no instrument of the reed's type. */
   instrumentId: z.string().nullable(),
@@ -65,13 +73,23 @@ export type WrapUpValues = z.input<typeof wrapUpSchema>;
 export type SessionFormValues = z.input<typeof sessionSchema>;
 export type SessionInput = z.output<typeof sessionSchema>;
 
+/**
+ * The start and duration of `storedSession` stay valid, so that a session of
+ * 0 s, or one timed on a clock that was ahead, can still be rated.
+ */
 export const createSessionSchema = (
+  storedSession: Session | null,
   getNow: () => Timestamp,
 ): typeof sessionSchema =>
   sessionSchema.superRefine(({ startedAt, durationSec }, context) => {
-    const message = getEndTimeError(startedAt + durationSec * 1000, getNow());
-    if (message) {
-      context.addIssue({ code: 'custom', path: ['durationSec'], message });
+    const hasTimingChanged =
+      startedAt !== storedSession?.startedAt ||
+      durationSec !== storedSession.durationSec;
+    if (hasTimingChanged) {
+      addDurationIssue(
+        context,
+        getTimingError(startedAt, durationSec, getNow()),
+      );
     }
   });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import type { RootScreenProps } from '@/types/navigation';
 import { Button } from '@components/Button';
@@ -19,6 +19,7 @@ import { retireRulesFormSchema } from '@domain/retireRulesForm';
 import { useAction } from '@hooks/useAction';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { useLiveForm } from '@hooks/useLiveForm';
 import { useRuntime } from '@hooks/useRuntime';
 import { formatCount, formatRating } from '@utils/formatNumber';
 
@@ -27,9 +28,9 @@ export const RetireRulesScreen = ({
 }: RootScreenProps<'RetireRules'>): ReactElement => {
   const { database } = useRuntime();
   const settings = useAppSelector(state => state.settings);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useLiveForm({
     resolver: zodResolver(retireRulesFormSchema),
-    defaultValues: {
+    values: {
       retireMinRating: settings.retireMinRating,
       retireWindow: settings.retireWindow,
       retireMaxHours: String(settings.retireMaxHours ?? ''),

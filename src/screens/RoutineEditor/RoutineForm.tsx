@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import { Button } from '@components/Button';
 import { FormTextField } from '@components/FormTextField';
@@ -16,6 +16,7 @@ import { formatRoutineUsage, routineFormSchema } from '@domain/routine';
 import { useAction } from '@hooks/useAction';
 import { useDeleteRoutine } from '@hooks/useDeleteRoutine';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { useLiveForm } from '@hooks/useLiveForm';
 import { useRuntime } from '@hooks/useRuntime';
 
 import { StepListField } from './StepListField';
@@ -34,9 +35,12 @@ export const RoutineForm = ({
 }: RoutineFormProps): ReactElement => {
   const routine = usage?.routine;
   const { database } = useRuntime();
-  const { control, formState, handleSubmit } = useForm({
+  const values = { name: routine?.name ?? '', steps: routine?.steps ?? [] };
+  const { control, formState, handleSubmit } = useLiveForm({
     resolver: zodResolver(routineFormSchema),
-    defaultValues: { name: routine?.name ?? '', steps: routine?.steps ?? [] },
+    defaultValues: values,
+    // If sync deletes the routine, the fields stay and are saved as a new one.
+    values: routine && values,
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
 

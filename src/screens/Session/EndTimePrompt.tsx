@@ -12,9 +12,8 @@ import type { SessionWithReed } from '@database/sessionContext';
 import { toLocalDate } from '@domain/calendar';
 import type { Timestamp } from '@domain/records';
 import {
-  getDurationError,
   getElapsedSec,
-  getEndTimeError,
+  getTimingError,
   STALE_SESSION_HOURS,
   suggestEndTime,
 } from '@domain/session';
@@ -39,8 +38,7 @@ export const EndTimePrompt = ({
   const startText = `${formatDay(toLocalDate(startedAt), today)}, ${formatTime(startedAt)}`;
 
   const validateEndTime = (endTime: Timestamp): string | null =>
-    getDurationError(getElapsedSec(startedAt, endTime)) ??
-    getEndTimeError(endTime, Date.now());
+    getTimingError(startedAt, getElapsedSec(startedAt, endTime), Date.now());
 
   const stopAt = (endTime: Timestamp): void => {
     setEndedAt(endTime);

@@ -25,11 +25,11 @@ export const ReedField = ({ reed }: ReedFieldProps): ReactElement => {
     }
     const defaults = await fetchSessionDefaults(database, nextReed.id);
     if (nextReed.instrumentId || nextReed.instrument !== reed?.instrument) {
-      setValue('instrumentId', defaults.instrumentId);
-      setValue('mouthpieceId', defaults.mouthpieceId);
+      setValue('instrumentId', defaults.instrumentId, { shouldDirty: true });
+      setValue('mouthpieceId', defaults.mouthpieceId, { shouldDirty: true });
     }
     if (defaults.isBreakIn) {
-      setValue('isBreakIn', true);
+      setValue('isBreakIn', true, { shouldDirty: true });
     }
     field.onChange(nextReed.id);
   });

@@ -25,7 +25,7 @@ const NewSession = ({ reedId }: { reedId?: string }): ReactElement => {
     <SessionForm
       title={title}
       storedSession={null}
-      initialValues={{ ...blankValues, ...query.data }}
+      values={{ ...blankValues, ...query.data }}
     />
   ) : (
     <SessionFallback title={title} backIcon="close" query={query} />
@@ -41,7 +41,7 @@ const StoredSession = ({ sessionId }: { sessionId: string }): ReactElement => {
       key={query.data.id}
       title={title}
       storedSession={query.data}
-      initialValues={toSessionFormValues(query.data)}
+      values={toSessionFormValues(query.data)}
     />
   ) : (
     <SessionFallback title={title} backIcon="close" query={query} />

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import { SessionRecordings } from '@components/audio/SessionRecordings';
 import { Button } from '@components/Button';
@@ -22,6 +22,7 @@ import {
 import { useAction } from '@hooks/useAction';
 import { useDeleteSession } from '@hooks/useDeleteSession';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { useLiveForm } from '@hooks/useLiveForm';
 import { useLiveQuery } from '@hooks/useLiveQuery';
 import { useRuntime } from '@hooks/useRuntime';
 
@@ -31,25 +32,23 @@ import { ReedField } from './ReedField';
 import { SetupFields } from './SetupFields';
 import { TimingFields } from './TimingFields';
 
-const sessionSchema = createSessionSchema(() => Date.now());
-
 type SessionFormProps = {
   title: string;
   /** Null for a session added by hand. */
   storedSession: Session | null;
-  initialValues: SessionFormValues;
+  values: SessionFormValues;
 };
 
 export const SessionForm = ({
   title,
   storedSession,
-  initialValues,
+  values,
 }: SessionFormProps): ReactElement => {
   const { database } = useRuntime();
   const navigation = useNavigation();
-  const form = useForm({
-    resolver: zodResolver(sessionSchema),
-    defaultValues: initialValues,
+  const form = useLiveForm({
+    resolver: zodResolver(createSessionSchema(storedSession, Date.now)),
+    values,
   });
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
   const reedId = useWatch({ control: form.control, name: 'reedId' });

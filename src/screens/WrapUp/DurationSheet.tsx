@@ -39,7 +39,7 @@ export const DurationSheet = ({
       initialValues={initialValues}
       submitLabel="Save duration"
       onSubmit={({ durationSec }) =>
-        correctSessionDuration(database, session, durationSec)
+        correctSessionDuration(database, session, durationSec, Date.now())
       }
       {...sheetProps}
     >

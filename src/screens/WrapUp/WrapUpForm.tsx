@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import type { RootNavigation } from '@/types/navigation';
 import { SessionRecordings } from '@components/audio/SessionRecordings';
@@ -20,6 +20,7 @@ import { saveWrapUp } from '@database/sessionWrites';
 import { wrapUpSchema } from '@domain/sessionForm';
 import { useAction } from '@hooks/useAction';
 import { useDeleteSession } from '@hooks/useDeleteSession';
+import { useLiveForm } from '@hooks/useLiveForm';
 import { useRuntime } from '@hooks/useRuntime';
 import { useToday } from '@hooks/useToday';
 
@@ -35,10 +36,10 @@ export const WrapUpForm = ({
   const { database, services } = useRuntime();
   const navigation = useNavigation<RootNavigation>();
   const today = useToday();
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useLiveForm({
     resolver: zodResolver(wrapUpSchema),
     mode: 'onChange',
-    defaultValues: {
+    values: {
       rating: session.rating,
       notes: session.notes,
       shouldRetire: false,
@@ -66,17 +67,18 @@ export const WrapUpForm = ({
   };
 
   const discardSession = useDeleteSession('Discard', closeScreen);
-  const saveSession = useAction((nextReedId: string | null) =>
-    handleSubmit(async values => {
+  const saveSession = useAction((nextReedId: string | null) => {
+    // The keyboard could hide the error of a missing rating.
+    Keyboard.dismiss();
+    return handleSubmit(async values => {
       await saveWrapUp(database, session.id, values, today);
       if (nextReedId) {
         await startNextSession(nextReedId);
       } else {
         closeScreen();
       }
-      // The keyboard could hide the missing rating.
-    }, Keyboard.dismiss)(),
-  );
+    })();
+  });
 
   return (
     <Screen
