@@ -130,6 +130,19 @@ describe('a break-in step', () => {
     ]);
   });
 
+  it('is switched off after the reed is given another routine', async () => {
+    const otherRoutine = buildRoutine();
+
+    await openSession(60, {
+      routines: [routine, otherRoutine],
+      reeds: [{ ...reed, routineId: otherRoutine.id }],
+    });
+
+    expect(
+      await screen.findByRole('switch', { name: 'Break-in session' }),
+    ).not.toBeChecked();
+  });
+
   it('has no meter once a step has counted today', async () => {
     await openSession(0, {
       sessions: [

@@ -26,6 +26,8 @@ export const BreakInCard = ({
 }: BreakInCardProps): ReactElement => {
   const today = useToday();
   const { instruction, minutes } = progress.step;
+  // False too if the reed's routine was replaced after the session started.
+  const isOnRoutine = session.routineId === progress.routine.id;
   const stepText = isDayAlreadyCounted(session, reed)
     ? {
         title: 'Today’s step is done',
@@ -38,11 +40,11 @@ export const BreakInCard = ({
 
   return (
     <ListGroup>
-      {session.isBreakIn && <CardText {...stepText} />}
+      {isOnRoutine && <CardText {...stepText} />}
       <SwitchRow
         icon={ListChecks}
         title="Break-in session"
-        value={session.isBreakIn}
+        value={isOnRoutine}
         onChange={isOn => onChange(toSessionStep(isOn ? progress : null))}
       />
     </ListGroup>
