@@ -131,7 +131,7 @@ describe('Overview', () => {
   it('shows a make without a lifespan after one session', async () => {
     await renderJournal([unratedSession]);
 
-    await expectText('Clarinet · 1 reed · 0 worn out');
+    await expectText('Clarinet · 1 reed');
   });
 
   it('shows the rating of a mouthpiece, even a deleted one', async () => {
@@ -167,7 +167,7 @@ describe('Overview', () => {
 
   it('shows a session saved while another tab had focus', async () => {
     const { database } = await renderJournal([ratedSession]);
-    await expectText(/0 worn out/);
+    await expectText('Clarinet · 1 reed');
     await leaveJournal();
     await act(() => insertRecords(database, { sessions: [oldSession] }));
 

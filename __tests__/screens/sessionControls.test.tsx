@@ -98,7 +98,7 @@ describe('the bar above the tabs', () => {
   it('flags a session older than six hours', async () => {
     await openReedsDuringSession(STALE_SEC);
 
-    expect(await screen.findByText('Fix end time')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Fix end time/)).toBeOnTheScreen();
   });
 
   it('opens Wrap-up on Stop', async () => {

@@ -37,7 +37,7 @@ export const useStartSession = (): ((reedId: string) => void) => {
         ? `The timer on ${reed?.label} was left running, so it needs an end time first.`
         : `Your session on ${reed?.label} will be saved, and the new one starts straight away.`,
       confirmLabel: isStale ? 'Set end time' : 'Stop and start new',
-      cancelLabel: 'Keep playing',
+      cancelLabel: isStale ? 'Not now' : 'Keep playing',
     });
     if (!isConfirmed) {
       return;

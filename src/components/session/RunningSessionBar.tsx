@@ -30,7 +30,7 @@ const BarContent = ({ reed, startedAt }: BarContentProps): ReactElement => {
     <View style={styles.container}>
       <View style={styles.bar}>
         <PressableOpacity
-          aria-label={`Open the running session on ${reed.label}`}
+          aria-label={`${isStale ? 'Fix end time of' : 'Open'} the running session on ${reed.label}`}
           onPress={() => navigation.navigate('Session')}
           style={styles.summary}
         >

@@ -13,6 +13,8 @@ import { formatDay, formatTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
 import { joinDetails } from '@utils/joinDetails';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type SessionRowProps = {
   session: Session;
   today: LocalDate;
@@ -41,7 +43,7 @@ export const SessionRow = ({
       leading={<IconCircle icon={isBreakIn ? ListChecks : Music} />}
       title={joinDetails(
         reedLabel ?? formatDay(session.localDate, today),
-        formatDuration(session.durationSec),
+        formatDuration(session.durationSec).replaceAll(' ', NO_BREAK_SPACE),
       )}
       subtitle={details || formatTime(session.startedAt)}
       subtitleLineCount={2}

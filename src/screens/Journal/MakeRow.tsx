@@ -42,7 +42,7 @@ export const MakeRow = ({
             {joinDetails(
               instrumentName,
               formatCount(playedReedCount, 'reed'),
-              `${formatInteger(lifespan?.sampleCount ?? 0)} worn out`,
+              lifespan && `${formatInteger(lifespan.sampleCount)} worn out`,
             )}
           </Typography>
         </View>

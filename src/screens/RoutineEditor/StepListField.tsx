@@ -61,10 +61,10 @@ export const StepListField = ({
         </ListGroup>
       ) : (
         <Typography color="textSecondary">
-          Each step is one short session. One step counts a day.
+          Each step is one short session. Only one step counts each day.
         </Typography>
       )}
-      {error && <FieldError message={error} />}
+      <FieldError message={error} />
       {steps.length < MAX_STEP_COUNT ? (
         <Button
           variant="secondary"

@@ -24,6 +24,7 @@ export const InstrumentGroup = ({
 }: InstrumentGroupProps): ReactElement => {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const typeLabel = INSTRUMENT_LABELS[instrument.type];
   const addLabel = `Add ${getMouthpieceLabel(instrument.type).toLowerCase()}`;
 
   return (
@@ -32,7 +33,7 @@ export const InstrumentGroup = ({
         <ListRow
           leading={<IconCircle icon={Music} variant="soft" />}
           title={instrument.name}
-          subtitle={INSTRUMENT_LABELS[instrument.type]}
+          subtitle={instrument.name === typeLabel ? undefined : typeLabel}
           hasChevron
           onPress={() => setOpenSheet({ name: 'instrument' })}
         />
