@@ -1,6 +1,7 @@
 import difference from 'lodash/difference';
 
 import type { PullPage } from '@api/generated/types.gen';
+import { encodeChanges } from '@services/sync/wireFormat';
 
 import {
   createApiClient,
@@ -8,7 +9,7 @@ import {
   type ApiClient,
 } from '../../../../dev/apiClient';
 import type { TestServer } from '../../../../dev/goServer/testServer';
-import { buildRecord } from '../../contract/support/records';
+import { buildSession } from '../../../support/records';
 
 /** Sends the app's requests without a database, so a process can run hundreds. */
 const createSimulatedDevice = (client: ApiClient) => {
@@ -30,10 +31,10 @@ const createSimulatedDevice = (client: ApiClient) => {
 
   /** Pulls, pushes and pulls. Rejects on any status other than 2xx. */
   const syncNewSession = async () => {
-    const session = buildRecord('Session');
+    const session = buildSession();
     await pullSessions();
     await client.requestJson('POST', '/sync/push', {
-      changes: { sessions: [session] },
+      changes: encodeChanges([{ table: 'sessions', record: session }]),
     });
     pushedIds.push(session.id);
     await pullSessions();
