@@ -33,6 +33,9 @@ func (s *Service) CleanAll(ctx context.Context) error {
 // CleanAccount removes the audio of an account's deleted recordings, sessions and reeds, or all its
 // audio if the account itself is deleted.
 func (s *Service) CleanAccount(ctx context.Context, ownerID uuid.UUID) error {
+	if err := s.Storage.checkMounted(); err != nil {
+		return err
+	}
 	var obsoleteFiles []mediaFile
 	err := account.RunLocked(ctx, s.DB, ownerID, func(tx *gorm.DB) error {
 		if err := selectObsoleteFiles(tx).Find(&obsoleteFiles, "owner_id = ?", ownerID).Error; err != nil {
@@ -42,6 +45,9 @@ func (s *Service) CleanAccount(ctx context.Context, ownerID uuid.UUID) error {
 			if err := s.removeFile(tx, file); err != nil {
 				return err
 			}
+		}
+		if err := s.removeOrphanedFiles(tx, ownerID); err != nil {
+			return err
 		}
 		// The account exists, so a marker can only be from a deletion that was rolled back.
 		return s.Storage.removeDeletionMarker(ownerID)
@@ -68,6 +74,24 @@ func (s *Service) removeFile(tx *gorm.DB, file mediaFile) error {
 		return err
 	}
 	return s.Storage.removeFile(file.OwnerID, file.RecordingID)
+}
+
+// removeOrphanedFiles removes the audio of deleted recordings that has no mediaFile row, because its
+// upload was rolled back after the rename. A file without a record stays: the database may have been
+// restored from a backup.
+func (s *Service) removeOrphanedFiles(tx *gorm.DB, ownerID uuid.UUID) error {
+	liveIDs := recordsync.SelectLiveRecordings(tx).Select("recordings.id").Where("recordings.owner_id = ?", ownerID)
+	var deletedIDs []uuid.UUID
+	err := tx.Table("recordings").Where("owner_id = ? AND id NOT IN (?)", ownerID, liveIDs).Pluck("id", &deletedIDs).Error
+	if err != nil {
+		return fmt.Errorf("find deleted recordings: %w", err)
+	}
+	for _, recordingID := range deletedIDs {
+		if err := s.Storage.removeFile(ownerID, recordingID); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func selectObsoleteFiles(db *gorm.DB) *gorm.DB {

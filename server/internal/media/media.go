@@ -92,6 +92,9 @@ func (s *Service) OpenFile(ctx context.Context, ownerID, recordingID uuid.UUID) 
 	if err := requireLiveRecording(s.DB.WithContext(ctx), ownerID, recordingID); err != nil {
 		return nil, err
 	}
+	if err := s.Storage.checkMounted(); err != nil {
+		return nil, err
+	}
 	file, err := s.Storage.openFile(ownerID, recordingID)
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, fmt.Errorf("%w: the audio of recording %s is not uploaded", apperror.ErrNotFound, recordingID)

@@ -109,6 +109,14 @@ func (s *Storage) commitFile(temporaryPath string, ownerID, recordingID uuid.UUI
 	return errors.Join(syncDirectory(s.accountPath(ownerID)), syncDirectory(s.accountsDirectory))
 }
 
+// checkMounted fails while the media volume is not mounted, when every file would appear absent.
+func (s *Storage) checkMounted() error {
+	if _, err := os.Stat(s.accountsDirectory); err != nil {
+		return fmt.Errorf("MEDIA_DIRECTORY is unusable: %w", err)
+	}
+	return nil
+}
+
 func (s *Storage) openFile(ownerID, recordingID uuid.UUID) (*os.File, error) {
 	return os.Open(s.filePath(ownerID, recordingID))
 }
