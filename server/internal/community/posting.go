@@ -54,18 +54,18 @@ func (s *Service) createPost(ctx context.Context, author account.Account, draft 
 		return Post{}, ErrDisplayNameRequired
 	}
 
+	var isRepeated bool
 	// The account's lock makes the rate limit exact across requests and instances.
-	err = account.RunLocked(ctx, s.DB, author.ID, func(tx *gorm.DB) error {
+	err = account.RunLocked(ctx, s.DB, author.ID, func(tx *gorm.DB) (err error) {
 		if !draft.isFirstPost() {
 			if err := lockOpenThread(tx, author, draft.ThreadID); err != nil {
 				return err
 			}
 		}
-		isStored, err := isAlreadyStored(tx, author, draft)
-		if err != nil {
+		if isRepeated, err = isAlreadyStored(tx, author, draft); err != nil {
 			return err
 		}
-		if !isStored {
+		if !isRepeated {
 			if err := s.insertPost(tx, author, draft); err != nil {
 				return err
 			}
@@ -78,7 +78,10 @@ func (s *Service) createPost(ctx context.Context, author account.Account, draft 
 	if err != nil {
 		return Post{}, err
 	}
-	s.Events.PublishThreadChanged(post.ThreadID)
+	// An event reaches every reader, and the rate limit does not count a repeated request.
+	if !isRepeated {
+		s.Events.PublishThreadChanged(post.ThreadID)
+	}
 	return post, nil
 }
 

@@ -24,20 +24,23 @@ func (threadRow) TableName() string { return "threads" }
 // changePost runs change on a post while its thread is locked, then updates the thread's summary
 // and tells the readers.
 func (s *Service) changePost(ctx context.Context, postID uuid.UUID, change func(*gorm.DB, postRow) error) error {
-	var post postRow
+	var original postRow
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if post, err = lockPost(tx, postID); err != nil {
+		if original, err = lockPost(tx, postID); err != nil {
 			return err
 		}
-		if err := change(tx, post); err != nil {
+		if err := change(tx, original); err != nil {
 			return err
 		}
-		return updateThreadSummary(tx, post.ThreadID)
+		return updateThreadSummary(tx, original.ThreadID)
 	})
 	if err != nil {
 		return err
 	}
-	s.Events.PublishThreadChanged(post.ThreadID)
+	// An event reaches every reader, so repeating a deletion must not cause another.
+	if !original.Deleted {
+		s.Events.PublishThreadChanged(original.ThreadID)
+	}
 	return nil
 }
 
