@@ -1,10 +1,11 @@
 import {
-  Database,
   type AppSchema,
+  type Database,
   type DatabaseAdapter,
 } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
+import { JournalDatabase } from './JournalDatabase';
 import { migrations } from './migrations';
 import { modelClasses } from './models';
 import { schema } from './schema';
@@ -21,7 +22,7 @@ export const openDatabase = (
 ): Promise<Database> =>
   new Promise((resolve, reject) => {
     const adapter = createAdapter({ schema, migrations, onSetUpError: reject });
-    const database = new Database({ adapter, modelClasses });
+    const database = new JournalDatabase({ adapter, modelClasses });
     database
       .get('settings')
       .query()
