@@ -28,4 +28,12 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
 
 export const createAppStore = (): AppStore =>
-  configureStore({ reducer: rootReducer });
+  configureStore({
+    reducer: rootReducer,
+    // The development checks would otherwise log a warning on a slow machine.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
+  });
