@@ -68,7 +68,7 @@ export type AudioPlayerProps = {
   /** Must keep its identity between renders. */
   onPositionChange: (positionSec: number) => void;
   onEnd: () => void;
-  /** A call or another app took the output, or the headphones came out. */
+  /** A call or another app took the output, or iOS lost its headphones. */
   onInterruption: () => void;
   onError: (error: unknown) => void;
 };

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 
 import { NativeAudioPlayer } from '@services/native/audio/NativeAudioPlayer';
 
@@ -24,6 +24,13 @@ const PROPS = {
   onInterruption: jest.fn(),
   onError: jest.fn(),
 };
+
+const flushOutputChanges = () => act(async () => {});
+
+afterEach(async () => {
+  cleanup();
+  await flushOutputChanges();
+});
 
 test('scrubbing before the first play sends one seek, not a queue of them', () => {
   render(<NativeAudioPlayer {...PROPS} />);
@@ -63,15 +70,34 @@ test('playing restores the playback category that recording replaced', () => {
   });
 });
 
-test('the output is suspended only after the last player stops', () => {
+test('the output is suspended only after the last player stops', async () => {
   const first = render(<NativeAudioPlayer {...PROPS} isPlaying />);
   const second = render(<NativeAudioPlayer {...PROPS} isPlaying />);
 
   first.unmount();
+  await flushOutputChanges();
   expect(audioContext.suspend).not.toHaveBeenCalled();
 
   second.unmount();
+  await flushOutputChanges();
   expect(audioContext.suspend).toHaveBeenCalledTimes(1);
+});
+
+test('the next player resumes the output only once it has been suspended', async () => {
+  let finishSuspend = () => {};
+  audioContext.suspend.mockReturnValueOnce(
+    new Promise(resolve => {
+      finishSuspend = () => resolve(true);
+    }),
+  );
+  render(<NativeAudioPlayer key="first" {...PROPS} isPlaying />);
+
+  screen.rerender(<NativeAudioPlayer key="second" {...PROPS} isPlaying />);
+  await flushOutputChanges();
+  expect(audioContext.resume).toHaveBeenCalledTimes(1);
+
+  await act(async () => finishSuspend());
+  expect(audioContext.resume).toHaveBeenCalledTimes(2);
 });
 
 test.each([

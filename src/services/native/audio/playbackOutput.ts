@@ -2,14 +2,18 @@ import once from 'lodash/once';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import { Observable, share } from 'rxjs';
 
+import { createTaskQueue } from '@utils/createTaskQueue';
 import { logError } from '@utils/logError';
 
 /** One context for all players, so that both sides of A/B share a clock. */
 export const getAudioContext = once(() => new AudioContext());
 
+/** The library's thread pool could run a `resume` before an earlier `suspend`. */
+const enqueueStateChange = createTaskQueue();
+
 /**
  * Keeps the audio output running while it has subscribers, and emits when a
- * call, another app or unplugged headphones should pause them.
+ * call, another app or, on iOS, unplugged headphones should pause them.
  */
 export const playbackOutput = new Observable<void>(subscriber => {
   AudioManager.setAudioSessionOptions({
@@ -17,9 +21,9 @@ export const playbackOutput = new Observable<void>(subscriber => {
     iosMode: 'default',
   });
   AudioManager.observeAudioInterruptions('gainTransient');
-  getAudioContext()
-    .resume()
-    .catch(error => subscriber.error(error));
+  enqueueStateChange(() => getAudioContext().resume()).catch(error =>
+    subscriber.error(error),
+  );
 
   const subscriptions = [
     AudioManager.addSystemEventListener('interruption', ({ type }) => {
@@ -38,8 +42,8 @@ export const playbackOutput = new Observable<void>(subscriber => {
     subscriptions.forEach(subscription => subscription.remove());
     AudioManager.observeAudioInterruptions(false);
     // A running context renders silence, which keeps the app awake on iOS.
-    getAudioContext()
-      .suspend()
-      .catch(error => logError('Suspending the audio context failed', error));
+    enqueueStateChange(() => getAudioContext().suspend()).catch(error =>
+      logError('Suspending the audio context failed', error),
+    );
   };
 }).pipe(share());
