@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
+import { deleteRecording } from '@database/recordings';
 import type { Recording } from '@domain/records';
 import { mediaChanged } from '@store/mediaSlice';
 import { preferencesChanged } from '@store/preferencesSlice';
@@ -60,10 +61,11 @@ const pressRadio = (name: string) =>
   userEvent.press(screen.getByRole('radio', { name }));
 
 const renderComparison = async () => {
-  await renderRecordings();
+  const runtime = await renderRecordings();
   await pressButton('Compare with another');
   await pressButton(/Box A #2/);
   await screen.findByRole('button', { name: /Change B: Box A #2/ });
+  return runtime;
 };
 
 describe('one recording', () => {
@@ -99,11 +101,11 @@ describe('one recording', () => {
   test('a screen reader scrubs the waveform', async () => {
     await renderRecordings();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: '0:10 of 3:20',
     });
   });
@@ -240,10 +242,11 @@ describe('A/B', () => {
 
 describe('a blind test', () => {
   const startBlindTest = async (randomValue: number) => {
-    await renderComparison();
+    const runtime = await renderComparison();
     const random = jest.spyOn(Math, 'random').mockReturnValue(randomValue);
     fireEvent.press(screen.getByRole('switch', { name: 'Blind test' }));
     random.mockRestore();
+    return runtime;
   };
 
   test('hides names, dates, lengths and waveforms', async () => {
@@ -252,6 +255,18 @@ describe('a blind test', () => {
     expect(screen.getByText('Which sounds better?')).toBeOnTheScreen();
     expect(screen.queryAllByText(/Box A|Jan|\d:\d\d/)).toEqual([]);
     expect(screen.queryAllByLabelText(/Box A|Position/)).toEqual([]);
+  });
+
+  test('that a deletion ended does not hide the next comparison', async () => {
+    const { database } = await startBlindTest(0);
+    await act(() => deleteRecording(database, other.id));
+
+    await pressButton('Compare with another');
+    await pressButton('0:45');
+
+    expect(
+      screen.getByRole('switch', { name: 'Blind test' }),
+    ).not.toBeChecked();
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { useReducer, type ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
@@ -12,6 +12,7 @@ import {
   getSoundingId,
   reducePlayback,
 } from '@domain/audio/playback';
+import type { Recording } from '@domain/records';
 import { useRecordings } from '@hooks/useRecordings';
 import { useToday } from '@hooks/useToday';
 
@@ -23,14 +24,53 @@ const PREVIEW_COUNT = 3;
 
 type ReedRecordingsProps = { reedId: string };
 
-/** The reed's latest recordings, and the way to all of them. */
+const RecordingGroup = ({
+  reedId,
+  recordings,
+}: ReedRecordingsProps & { recordings: Recording[] }): ReactElement => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [playback, dispatch] = useReducer(reducePlayback, [], createPlayback);
+  const soundingId = getSoundingId(playback);
+  const hasSoundingRow = recordings.some(({ id }) => id === soundingId);
+
+  // A sync can remove the row, which is the recording's only pause control.
+  useEffect(() => {
+    if (!hasSoundingRow) {
+      dispatch({ type: 'pause' });
+    }
+  }, [hasSoundingRow]);
+
+  return (
+    <>
+      <ListGroup>
+        {recordings.map(recording => (
+          <RecordingRow
+            key={recording.id}
+            recording={recording}
+            today={today}
+            isPlaying={recording.id === soundingId}
+            dispatch={dispatch}
+          />
+        ))}
+        <ListRow
+          title="All recordings"
+          subtitle="Compare two by ear, share or delete"
+          leading={<IconCircle icon={AudioLines} />}
+          hasChevron
+          onPress={() => navigation.navigate('Recordings', { reedId })}
+        />
+      </ListGroup>
+      <PlaybackOutput playback={playback} dispatch={dispatch} />
+    </>
+  );
+};
+
+/** The reed's latest recordings, and a link to all of them. */
 export const ReedRecordings = ({
   reedId,
 }: ReedRecordingsProps): ReactElement => {
-  const navigation = useNavigation();
-  const today = useToday();
   const query = useRecordings({ reedId, limit: PREVIEW_COUNT });
-  const [playback, dispatch] = useReducer(reducePlayback, [], createPlayback);
 
   return (
     <QueryContent query={query}>
@@ -38,27 +78,7 @@ export const ReedRecordings = ({
         recordings.length === 0 ? (
           <NoRecordings size="compact" />
         ) : (
-          <>
-            <ListGroup>
-              {recordings.map(recording => (
-                <RecordingRow
-                  key={recording.id}
-                  recording={recording}
-                  today={today}
-                  isPlaying={getSoundingId(playback) === recording.id}
-                  dispatch={dispatch}
-                />
-              ))}
-              <ListRow
-                title="All recordings"
-                subtitle="Compare two by ear, share or delete"
-                leading={<IconCircle icon={AudioLines} />}
-                hasChevron
-                onPress={() => navigation.navigate('Recordings', { reedId })}
-              />
-            </ListGroup>
-            <PlaybackOutput playback={playback} dispatch={dispatch} />
-          </>
+          <RecordingGroup reedId={reedId} recordings={recordings} />
         )
       }
     </QueryContent>

@@ -77,7 +77,8 @@ export const WaveformScrubber = ({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not make a view adjustable.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={durationSec}

@@ -32,7 +32,6 @@ export const PlayerPanel = ({
   const { trackOrder, result } = blindTest;
 
   const endComparison = (): void => {
-    blindTest.cancelTest();
     player.dispatch({ type: 'load', recordings: [tracks[0].recording] });
   };
 

@@ -18,32 +18,37 @@ export type BlindTest = {
   chooseTrack: (result: BlindTestResult) => void;
 };
 
+type TestState = Pick<BlindTest, 'trackOrder' | 'result'>;
+
+const IDLE_STATE: TestState = { trackOrder: null, result: null };
+
+/** A test and its result last until either track is replaced or unloaded. */
 export const useBlindTest = ({
   playback,
   dispatch,
 }: PlaybackProps): BlindTest => {
-  const [trackOrder, setTrackOrder] = useState<number[] | null>(null);
-  const [lastChoice, setLastChoice] = useState<
-    BlindTestResult & { pairKey: string }
-  >();
   const pairKey = playback.tracks.map(track => track.recording.id).join();
+  const [previousPairKey, setPreviousPairKey] = useState(pairKey);
+  const [state, setState] = useState(IDLE_STATE);
+
+  if (pairKey !== previousPairKey) {
+    setPreviousPairKey(pairKey);
+    setState(IDLE_STATE);
+  }
 
   return {
-    trackOrder: playback.tracks.length === 2 ? trackOrder : null,
-    result: lastChoice?.pairKey === pairKey ? lastChoice : null,
+    ...state,
     startTest: () => {
-      const order = Math.random() < 0.5 ? [0, 1] : [1, 0];
+      const trackOrder = Math.random() < 0.5 ? [0, 1] : [1, 0];
       // Without a pause, a change in the sound would reveal the order.
       dispatch({ type: 'pause' });
-      dispatch({ type: 'switch', trackIndex: order[0] });
-      setTrackOrder(order);
-      setLastChoice(undefined);
+      dispatch({ type: 'switch', trackIndex: trackOrder[0] });
+      setState({ trackOrder, result: null });
     },
-    cancelTest: () => setTrackOrder(null),
+    cancelTest: () => setState(IDLE_STATE),
     chooseTrack: result => {
       dispatch({ type: 'switch', trackIndex: result.trackIndex });
-      setTrackOrder(null);
-      setLastChoice({ ...result, pairKey });
+      setState({ trackOrder: null, result });
     },
   };
 };
