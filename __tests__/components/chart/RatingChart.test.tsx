@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   createXScale,
   downsamplePoints,
+  getSeriesOffset,
   getXDomain,
 } from '@components/chart/chartLayout';
 import { RatingChart } from '@components/chart/RatingChart';
@@ -53,6 +54,14 @@ it('extends the x-axis to a mark after the last rating', () => {
   expect(
     getXDomain([{ label: 'A #1', points: createPoints([3, 4]) }], [9]),
   ).toEqual([1, 9]);
+});
+
+it('draws a single series exactly on its ratings', () => {
+  expect(getSeriesOffset(0, 1)).toBe(0);
+});
+
+it('shifts two series apart', () => {
+  expect([getSeriesOffset(0, 2), getSeriesOffset(1, 2)]).toEqual([-2, 2]);
 });
 
 it('keeps every point while they fit', () => {

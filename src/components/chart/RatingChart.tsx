@@ -8,6 +8,7 @@ import {
   RATING_TICKS,
   createXScale,
   createYScale,
+  getSeriesOffset,
   getXDomain,
   type RatingSeries,
 } from '@components/chart/chartLayout';
@@ -108,6 +109,7 @@ export const RatingChart = ({
                   key={index}
                   points={points}
                   seriesIndex={index}
+                  offsetY={getSeriesOffset(index, series.length)}
                   hasArea={hasArea}
                   xScale={xScale}
                   yScale={yScale}

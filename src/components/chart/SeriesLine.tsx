@@ -17,6 +17,7 @@ const MARKER_SPACING = 11;
 type SeriesLineProps = {
   points: readonly RatingPoint[];
   seriesIndex: number;
+  offsetY: number;
   hasArea: boolean;
   xScale: ChartScale;
   yScale: ChartScale;
@@ -29,6 +30,7 @@ type SeriesLineProps = {
 export const SeriesLine = ({
   points,
   seriesIndex,
+  offsetY,
   hasArea,
   xScale,
   yScale,
@@ -42,7 +44,7 @@ export const SeriesLine = ({
   );
 
   const getX = (point: RatingPoint): number => xScale(point.x);
-  const getY = (point: RatingPoint): number => yScale(point.rating);
+  const getY = (point: RatingPoint): number => yScale(point.rating) + offsetY;
 
   return (
     <G strokeLinecap="round" strokeLinejoin="round">

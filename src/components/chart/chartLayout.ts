@@ -18,6 +18,8 @@ export const RATING_TICKS = [1, 2, 3, 4, 5];
 /** The space, in dp, that keeps a marker at the plot's edge whole. */
 const PLOT_PADDING = 7;
 
+const MAX_SERIES_OFFSET = 2;
+
 /** Returns the lowest and highest `x` among all points and `marks`. */
 export const getXDomain = (
   series: readonly RatingSeries[],
@@ -36,6 +38,13 @@ export const createXScale = (
 
 export const createYScale = (height: number): ChartScale =>
   scaleLinear([1, 5], [height - PLOT_PADDING, PLOT_PADDING]);
+
+/** Returns the vertical shift, in dp, that keeps equal series distinguishable. */
+export const getSeriesOffset = (index: number, seriesCount: number): number =>
+  scaleLinear(
+    [0, seriesCount - 1],
+    [-MAX_SERIES_OFFSET, MAX_SERIES_OFFSET],
+  )(index);
 
 /** Averages runs of consecutive points, leaving at most `maxCount`. */
 export const downsamplePoints = (
