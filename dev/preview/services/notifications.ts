@@ -1,5 +1,8 @@
 import type { NotificationPermission, Notifications } from '@services/types';
 
+/** About 24.8 days. `setTimeout` fires at once for a longer delay. */
+const MAX_DELAY_MS = 2 ** 31 - 1;
+
 const getPermission = async (): Promise<NotificationPermission> => ({
   isGranted: Notification.permission === 'granted',
   canScheduleExactly: true,
@@ -25,7 +28,7 @@ export const createBrowserNotifications = (): Notifications => {
     scheduleNotification: async ({ id, title, body, triggerAt, isSilent }) => {
       clearNotificationTimeout(id);
       const delayMs = triggerAt - Date.now();
-      if (delayMs > 0) {
+      if (delayMs > 0 && delayMs <= MAX_DELAY_MS) {
         const showNotification = (): Notification =>
           new Notification(title, { body, tag: id, silent: isSilent });
         timeoutIds.set(id, window.setTimeout(showNotification, delayMs));
