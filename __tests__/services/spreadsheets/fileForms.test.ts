@@ -39,6 +39,7 @@ it.each([
   ['empty rows', `\n${joinTable(',', '\n\n,,,,\n  \n')}\n\n`],
   ['a title', `My reeds, spring 2026\n\n${joinTable('\t')}`],
   ['a known name above the header', `Name:,Ana\n${CLEAN_TEXT}`],
+  ['a code fence', ['```csv', CLEAN_TEXT, '```'].join('\n')],
   ['decimal commas', DECIMAL_COMMA_TEXT],
   ['decimal commas and a title', `Oboe, cor, d’amore\n${DECIMAL_COMMA_TEXT}`],
   ['day-first dates', spellDates('$1/03/2026')],

@@ -13,6 +13,9 @@ export const MAX_IMPORT_ROWS = 100_000;
 const HEADER_SEARCH_LINE_COUNT = 50;
 const MAX_HEADER_LENGTH = 10_000;
 
+/** Includes the code fence that ends a table copied from a message. */
+const EMPTY_CELL = /^(```)?\s*$/;
+
 export type SheetRow = {
   /** From 1, as a spreadsheet numbers rows: a line break in a cell adds none. */
   lineNumber: number;
@@ -72,7 +75,7 @@ const parseRows = (
       if (errors.length > 0) {
         throw new FileRefusedError('unbalancedQuote', lineNumber);
       }
-      if (cells.some(cell => cell.trim() !== '')) {
+      if (!cells.every(cell => EMPTY_CELL.test(cell))) {
         rows.push({ lineNumber, cells });
       }
       if (rows.length > MAX_IMPORT_ROWS + 1) {
