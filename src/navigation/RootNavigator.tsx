@@ -58,6 +58,8 @@ export const RootNavigator = (props: RootNavigatorProps): ReactElement => {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // From iOS 26 the default is true, which competes with scrubbing and row swipes.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}
       >
