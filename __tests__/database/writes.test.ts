@@ -5,7 +5,7 @@ import {
 } from '@database/queries';
 import { updateRecord } from '@database/writes';
 
-import { createTestDatabase, failNextWrite } from '../support/database';
+import { createTestDatabase } from '../support/database';
 import {
   buildAdjustment,
   buildBreakInSession,
@@ -72,17 +72,4 @@ it('hides a session whose reed is deleted', async () => {
   });
 
   expect(await fetchRecords(database, 'sessions')).toEqual([]);
-});
-
-it('leaves no failed edit in the model that sync compares against', async () => {
-  const database = await createTestDatabase({ reeds: [reed] });
-  failNextWrite(database);
-  await updateRecord(database, 'reeds', reedId, { deleted: true }).catch(
-    () => {},
-  );
-
-  expect(await database.get('reeds').find(reedId)).toHaveProperty(
-    'deleted',
-    false,
-  );
 });

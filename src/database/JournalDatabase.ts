@@ -1,6 +1,5 @@
-import { Database, Q, type Model } from '@nozbe/watermelondb';
+import { Database, Model, Q } from '@nozbe/watermelondb';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
-import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 
@@ -25,7 +24,7 @@ const reloadModels = async (models: Model[]): Promise<void> => {
  */
 export class JournalDatabase extends Database {
   async batch(...operations: Parameters<Database['batch']>): Promise<void> {
-    const models = compact(operations.flat());
+    const models = operations.flat().filter(model => model instanceof Model);
     try {
       await super.batch(models);
     } catch (error) {

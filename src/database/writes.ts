@@ -56,16 +56,6 @@ const prepareUpdate = (
   });
 
 /**
- * Returns a function that restores `models` to their current values.
- * WatermelonDB leaves its cached models changed when a transaction fails.
- */
-const snapshotModels = (models: Model[]): (() => void) => {
-  const rows = models.map(model => ({ ...model._raw }));
-  return () =>
-    models.forEach((model, index) => Object.assign(model._raw, rows[index]));
-};
-
-/**
  * Creates or replaces every record of `recordSet` in one transaction.
  * Call it inside `database.write`, after the reads that it depends on.
  */
@@ -81,9 +71,6 @@ export const saveRecords = async (
     ),
   );
 
-  const restoreModels = snapshotModels(
-    storedModels.flatMap(models => [...models.values()]),
-  );
   const now = Date.now();
   const operations = TABLE_NAMES.flatMap((table, tableIndex) =>
     getRecords(table).map(record => {
@@ -97,12 +84,7 @@ export const saveRecords = async (
             );
     }),
   );
-  try {
-    await database.batch(operations);
-  } catch (error) {
-    restoreModels();
-    throw error;
-  }
+  await database.batch(operations);
 };
 
 /** Resolves to the id of the new record. */

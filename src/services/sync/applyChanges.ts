@@ -9,8 +9,6 @@ import { TABLE_NAMES } from '@domain/records';
 
 import { decodeRecord } from './wireFormat';
 
-type ReplacedRow = { table: string; row: DirtyRaw };
-
 const toChangeSet = (changes: PulledChanges): SyncDatabaseChangeSet =>
   Object.fromEntries(
     TABLE_NAMES.filter(table => changes[table].length > 0).map(table => [
@@ -27,49 +25,23 @@ const isLaterLocalEdit = (local: DirtyRaw, remote: DirtyRaw): boolean =>
   local._status !== 'synced' && local.updated_at > remote.updated_at;
 
 /**
- * WatermelonDB changes its cached models before the transaction, and keeps the
- * changes if that fails. The next pull would then skip them as already stored.
- */
-const revertCachedModels = async (
-  database: Database,
-  replacedRows: ReplacedRow[],
-): Promise<void> => {
-  for (const { table, row } of replacedRows) {
-    const model = await database.get(table).find(row.id);
-    Object.assign(model._raw, row);
-  }
-};
-
-/**
  * Stores one page of pulled records in one transaction, and marks them synced.
  * While `isRestoring`, the account's settings win over the device's.
  */
-export const applyChanges = async (
+export const applyChanges = (
   database: Database,
   changes: PulledChanges,
   { isRestoring }: { isRestoring: boolean },
-): Promise<void> => {
-  const replacedRows: ReplacedRow[] = [];
-  try {
-    await synchronize({
-      database,
-      // The cursor is stored separately; the library only needs a positive number.
-      pullChanges: async () => ({
-        changes: toChangeSet(changes),
-        timestamp: 1,
-      }),
-      sendCreatedAsUpdated: true,
-      conflictResolver: (table, local, remote) => {
-        const isRestoredSettings = isRestoring && table === 'settings';
-        if (isLaterLocalEdit(local, remote) && !isRestoredSettings) {
-          return local;
-        }
-        replacedRows.push({ table, row: local });
-        return { ...local, ...remote, _status: 'synced', _changed: '' };
-      },
-    });
-  } catch (error) {
-    await revertCachedModels(database, replacedRows);
-    throw error;
-  }
-};
+): Promise<void> =>
+  synchronize({
+    database,
+    // The cursor is stored separately; the library only needs a positive number.
+    pullChanges: async () => ({ changes: toChangeSet(changes), timestamp: 1 }),
+    sendCreatedAsUpdated: true,
+    conflictResolver: (table, local, remote) => {
+      const isRestoredSettings = isRestoring && table === 'settings';
+      return isLaterLocalEdit(local, remote) && !isRestoredSettings
+        ? local
+        : { ...local, ...remote, _status: 'synced', _changed: '' };
+    },
+  });
