@@ -1,3 +1,6 @@
+import once from 'lodash/once';
+import { z } from 'zod';
+
 import type {
   PullChangesData,
   PullPage,
@@ -9,6 +12,9 @@ import type { RequestSender } from './sendRequest';
 
 /** Long enough for a full page on a slow mobile connection. */
 const SYNC_TIMEOUT_MS = 60_000;
+
+/** Compiled, as a page holds 2,000 records; lazily, so that launch does not wait. */
+const getPullPageSchema = once(() => z.compile(zPullPage));
 
 export type SyncApi = {
   pullChanges: (
@@ -24,7 +30,7 @@ export const createSyncApi = (send: RequestSender): SyncApi => ({
       method: 'GET',
       path: '/sync/pull',
       query,
-      responseSchema: zPullPage,
+      responseSchema: getPullPageSchema(),
       timeoutMs: SYNC_TIMEOUT_MS,
       signal,
     }),

@@ -1,6 +1,7 @@
 import type { DirtyRaw } from '@nozbe/watermelondb';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
+import snakeCase from 'lodash/snakeCase';
 
 import type { PushedChanges } from '@api/generated/types.gen';
 import { toRawRecord } from '@database/rawRecords';
@@ -18,6 +19,7 @@ const TIMESTAMP_FIELDS = [
   'recordedAt',
   'adjustedAt',
 ];
+const TIMESTAMP_COLUMNS = TIMESTAMP_FIELDS.map(snakeCase);
 
 const encodeRecord = (record: Fields): Fields => {
   const wireRecord = { ...record };
@@ -41,12 +43,11 @@ export const decodeRecord = (
   table: TableName,
   wireRecord: Fields,
 ): DirtyRaw => {
-  const record = { ...wireRecord };
-  for (const field of TIMESTAMP_FIELDS) {
-    const value = wireRecord[field];
-    if (typeof value === 'string') {
-      record[field] = Date.parse(value);
+  const raw = toRawRecord(table, wireRecord);
+  for (const column of TIMESTAMP_COLUMNS) {
+    if (typeof raw[column] === 'string') {
+      raw[column] = Date.parse(raw[column]);
     }
   }
-  return toRawRecord(table, record);
+  return raw;
 };
