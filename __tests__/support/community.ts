@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { preferencesChanged } from '@store/preferencesSlice';
 
@@ -11,9 +10,6 @@ import {
 
 import { createDevice, createSyncedDevice, type Device } from './device';
 import { renderScreens } from './renderApp';
-
-// A live update can re-render a screen between two steps of a test.
-notifyManager.setNotifyFunction(notify => act(notify));
 
 /** A signed-out device that is past Welcome. */
 export const createReaderDevice = async (server: ServerHandle) => {

@@ -2,6 +2,13 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Screens run on real timers, SQLite and sockets, so they can update between any
+// two steps of a test. Tests wait with `findBy` and `waitFor`, and React must not
+// expect `act` around each update.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

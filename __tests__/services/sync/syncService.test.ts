@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { NEVER, skip } from 'rxjs';
 
 import { countRecords } from '@database/queries';
@@ -12,6 +10,7 @@ import {
   type FakeServer,
 } from '../../../dev/fakeServer/createFakeServer';
 import { waitUntil } from '../../../dev/utils/waitUntil';
+import { mockAppState } from '../../support/appState';
 import { failNextWrite } from '../../support/database';
 import {
   countPendingChanges,
@@ -30,8 +29,10 @@ const reed = buildReedRecord({ label: 'Original' });
 let server: FakeServer;
 let phone: Device;
 let tablet: Device;
+let setAppState: ReturnType<typeof mockAppState>;
 
 beforeEach(async () => {
+  setAppState = mockAppState();
   server = await createFakeServer();
   phone = await createSyncedDevice(server, EMAIL, { reeds: [reed] });
   tablet = await createSyncedDevice(server, EMAIL);
@@ -82,10 +83,6 @@ describe('an edit reaches the other device by itself', () => {
   });
 
   it('when that device returns to the foreground', async () => {
-    const setAppState = (state: 'active' | 'background') =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener(state));
     setAppState('background');
     await syncDevices(tablet);
     await editOnPhone();
