@@ -68,7 +68,9 @@ it('removes the notice once permission is given in the phone’s settings', asyn
   services.notifications.getPermission.mockResolvedValue(GRANTED);
   await act(async () => setAppState('active'));
 
-  expect(screen.queryByText('Notifications are off')).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByText('Notifications are off')).toBeNull(),
+  );
 });
 
 it('offers the alarm setting when alerts may be late', async () => {

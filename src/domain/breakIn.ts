@@ -29,7 +29,7 @@ export type BreakInDayStatus = 'due' | 'done' | 'resting';
 export const getRequiredDurationSec = (targetDurationSec: number): number =>
   Math.ceil((targetDurationSec * REQUIRED_TARGET_PERCENT) / 100);
 
-export const hasRequiredDuration = (session: Session): boolean =>
+const hasRequiredDuration = (session: Session): boolean =>
   session.endedAt !== null &&
   session.targetDurationSec !== null &&
   session.durationSec >= getRequiredDurationSec(session.targetDurationSec);

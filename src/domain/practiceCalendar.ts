@@ -9,7 +9,7 @@ import moment from 'moment';
 import { addDays } from './calendar';
 import type { LocalDate, Session } from './records';
 
-export const CALENDAR_WEEK_COUNT = 20;
+const CALENDAR_WEEK_COUNT = 20;
 export const INTENSITY_LEVELS = [1, 2, 3, 4];
 
 const DAYS_PER_WEEK = 7;
