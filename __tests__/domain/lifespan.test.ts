@@ -3,8 +3,10 @@ import {
   calculateUsageRatio,
   estimateRemainingHours,
   getExpectedLifespan,
+  groupLifespanSamples,
   isLifespanSample,
 } from '@domain/lifespan';
+import type { ReedRecord } from '@domain/records';
 
 import { buildReedRecord } from '../support/records';
 
@@ -26,6 +28,32 @@ describe('isLifespanSample', () => {
 
   it('is false for a reed in rotation', () => {
     expect(isLifespanSample(buildReedRecord())).toBe(false);
+  });
+});
+
+describe('groupLifespanSamples', () => {
+  const make = { brand: 'Vandoren', cut: 'V12' };
+
+  const countGroups = (overrides: Partial<ReedRecord>) =>
+    groupLifespanSamples([
+      buildReedRecord(make),
+      buildReedRecord({ ...make, retiredOn: '2027-01-01', ...overrides }),
+    ]).size;
+
+  it.each([{ brand: 'vandoren' }, { cut: 'V 12' }, { strength: '4' }])(
+    'includes a retired reed with %j',
+    overrides => {
+      expect(countGroups(overrides)).toBe(1);
+    },
+  );
+
+  it.each<Partial<ReedRecord>>([
+    { cut: 'V21' },
+    { instrument: 'alto_sax' },
+    { instrumentId: 'bass' },
+    { retireReason: 'chipped' },
+  ])('excludes a retired reed with %j', overrides => {
+    expect(countGroups(overrides)).toBe(0);
   });
 });
 

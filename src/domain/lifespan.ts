@@ -1,8 +1,12 @@
-import { median } from 'd3-array';
+import { group, median } from 'd3-array';
 
 import type { ReedRecord } from './records';
+import { getLifespanKey } from './reedMake';
 
-export const MIN_LIFESPAN_SAMPLE_COUNT = 3;
+const MIN_LIFESPAN_SAMPLE_COUNT = 3;
+
+/** Bounds the sessions that an estimate reads, however long the history. */
+export const MAX_LIFESPAN_SAMPLE_COUNT = 20;
 
 export type MedianLifespan = { hours: number; sampleCount: number };
 
@@ -15,6 +19,17 @@ export const isLifespanSample = ({
   retireReason,
 }: ReedRecord): boolean =>
   retiredOn !== null && (retireReason === null || retireReason === 'worn_out');
+
+/** Groups by `getLifespanKey` the samples comparable with a reed in rotation. */
+export const groupLifespanSamples = (
+  reeds: ReedRecord[],
+): Map<string, ReedRecord[]> => {
+  const keysInRotation = new Set(
+    reeds.filter(reed => reed.retiredOn === null).map(getLifespanKey),
+  );
+  const samplesByKey = group(reeds.filter(isLifespanSample), getLifespanKey);
+  return new Map([...samplesByKey].filter(([key]) => keysInRotation.has(key)));
+};
 
 /**
  * `totalDurationsSec` holds the playing time of each sample. Reeds that were

@@ -15,7 +15,7 @@ import { SummaryCard } from './SummaryCard';
 const formatBasis = (lifespan: ExpectedLifespan): string => {
   const hours = formatHours(lifespan.hours);
   return lifespan.source === 'median'
-    ? `a typical ${hours} h, the median of your ${formatInteger(lifespan.sampleCount)} retired reeds like it`
+    ? `a typical ${hours} h, the median of your last ${formatInteger(lifespan.sampleCount)} retired reeds like it`
     : `your ${hours} h limit`;
 };
 

@@ -24,7 +24,7 @@ export const ReedSummary = ({
   today,
 }: ReedSummaryProps): ReactElement => {
   const isRetired = reed.status === 'retired';
-  const getLifespan = useExpectedLifespans(isRetired ? [] : [reed]);
+  const getLifespan = useExpectedLifespans();
   const lifespan = getLifespan(reed);
 
   return (
@@ -55,7 +55,7 @@ export const ReedSummary = ({
         ]}
       />
       <RatingsCard reed={reed} adjustments={adjustments} today={today} />
-      {lifespan && !isRetired && (
+      {lifespan && (
         <LifespanCard
           totalDurationSec={reed.totalDurationSec}
           lifespan={lifespan}

@@ -38,9 +38,6 @@ import { RetiredReedRow } from './RetiredReedRow';
 import { useReedGroups } from './useReedGroups';
 import type { ReedOverview } from './useReedOverview';
 
-/** Enough retired reeds to shade an illustration, however long the history. */
-const MAX_SAMPLE_COUNT = 20;
-
 type ReedListProps = {
   overview: ReedOverview;
   filters: ReedFilters;
@@ -66,7 +63,7 @@ export const ReedList = ({
     filters,
     isFiltered || isRetiredExpanded,
   );
-  const getLifespan = useExpectedLifespans(reedsInRotation, MAX_SAMPLE_COUNT);
+  const getLifespan = useExpectedLifespans();
   useScrollToTop(listRef);
 
   useEffect(() => {
