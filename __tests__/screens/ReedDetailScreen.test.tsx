@@ -1,9 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { countRecords, findRecord } from '@database/queries';
 import { deleteReed } from '@database/reedWrites';
+import { updateRecord } from '@database/writes';
 import type { RecordSet, Settings } from '@domain/records';
 
+import { setClock } from '../support/clock';
+import { chooseOption } from '../support/interactions';
 import {
   buildAdjustment,
   buildBreakInSession,
@@ -15,7 +18,6 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { chooseOption } from '../support/sessions';
 
 const HOUR_SEC = 3600;
 const reed = buildReedRecord({ notes: 'Golden cane' });
@@ -28,7 +30,30 @@ const renderDetail = (records: RecordSet = {}, settings?: Partial<Settings>) =>
     route: { name: 'ReedDetail', params: { reedId } },
   });
 
+beforeEach(() => {
+  setClock('2027-01-08T10:00Z');
+});
+
 describe('figures and tabs', () => {
+  it('shows the days since the last session', async () => {
+    await renderDetail({
+      sessions: [
+        buildSession({ reedId, startedAt: Date.parse('2027-01-05T22:00Z') }),
+      ],
+    });
+
+    expect(await screen.findByText(/rested 3 days/)).toBeVisible();
+  });
+
+  it('renders only the first rows of a history of 200 sessions', async () => {
+    await renderDetail({
+      sessions: buildRatedSessions(Array(200).fill(4), { reedId }),
+    });
+
+    const rows = await screen.findAllByText(/· 10 min$/);
+    expect(rows.length).toBeLessThan(50);
+  });
+
   it('shows a dash for the average of an unplayed reed', async () => {
     await renderDetail();
 
@@ -187,7 +212,20 @@ describe('life left', () => {
     ).toBeVisible();
   });
 
-  it('uses the hours limit with only two', async () => {
+  it('recalculates when a session moves off a retired reed', async () => {
+    const journal = buildJournal([10, 12, 20, 30]);
+    const { database } = await renderDetail(journal);
+    await screen.findByText(/a typical 16 h/);
+
+    const longestSession = journal.sessions[4];
+    await act(() =>
+      updateRecord(database, 'sessions', longestSession.id, { reedId }),
+    );
+
+    expect(await screen.findByText(/a typical 12 h/)).toBeVisible();
+  });
+
+  it('uses the hours limit with only two retired reeds', async () => {
     await renderDetail(buildJournal([10, 12]), { retireMaxHours: 30 });
 
     expect(
@@ -237,6 +275,42 @@ describe('adjustments', () => {
     expect(
       await findRecord(database, 'adjustments', adjustment.id),
     ).toMatchObject({ localDate: '2027-01-03' });
+  });
+
+  it('keeps a field that another device changed during the edit', async () => {
+    const { database } = await renderDetail({ adjustments: [adjustment] });
+    await pressButton('Sanding');
+    await fillField('Notes', 'Flattened the back');
+    await act(() =>
+      updateRecord(database, 'adjustments', adjustment.id, {
+        type: 'scraping',
+      }),
+    );
+    await screen.findByRole('radio', { name: 'Scraping', checked: true });
+
+    await pressButton('Save adjustment');
+
+    expect(
+      await screen.findByRole('button', { name: /Flattened the back/ }),
+    ).toHaveTextContent(/Scraping/);
+  });
+
+  it('saves the edit of one that another device deleted meanwhile', async () => {
+    const { database } = await renderDetail({ adjustments: [adjustment] });
+    await pressButton('Sanding');
+    await fillField('Notes', 'Flattened the back');
+    await act(() =>
+      updateRecord(database, 'adjustments', adjustment.id, { deleted: true }),
+    );
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Delete adjustment')).toBeNull(),
+    );
+
+    await pressButton('Save adjustment');
+
+    expect(
+      await screen.findByRole('button', { name: /Flattened the back/ }),
+    ).toBeVisible();
   });
 
   it('deletes one after a confirmation', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/types/navigation';
 import { countRecords, findRecord } from '@database/queries';
@@ -8,9 +8,9 @@ import { updateRecord } from '@database/writes';
 import type { RecordSet } from '@domain/records';
 
 import { failNextWrite } from '../support/database';
+import { chooseOption, pressButtonTwice } from '../support/interactions';
 import { buildInstrument, buildReedRecord } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { chooseOption } from '../support/sessions';
 
 const reed = buildReedRecord({
   instrument: 'tenor_sax',
@@ -57,9 +57,7 @@ describe('adding one reed', () => {
     const { database } = await renderEditor();
     await fillField('Label', 'Box C #1');
 
-    const saveButton = screen.getByRole('button', { name: 'Save reed' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    await pressButtonTwice('Save reed');
 
     await screen.findByRole('button', { name: 'Start Session' });
     expect(await countRecords(database, 'reeds')).toBe(1);
@@ -158,6 +156,29 @@ describe('adding another like a reed', () => {
       'Box A #2',
     );
   });
+
+  it.each([
+    ['Box A #3', 'the same box', reed.createdAt],
+    ['Box A #2', 'an earlier box', reed.createdAt - 1],
+  ])(
+    'suggests %s when #2 of %s is retired',
+    async (expected, _box, createdAt) => {
+      const retiredReed = buildReedRecord({
+        label: 'Box A #2',
+        retiredOn: '2027-01-02',
+        createdAt,
+      });
+
+      await renderEditor(
+        { templateReedId: reed.id },
+        { reeds: [reed, retiredReed] },
+      );
+
+      expect(await screen.findByLabelText('Label')).toHaveDisplayValue(
+        expected,
+      );
+    },
+  );
 
   it('previews the labels of a whole box', async () => {
     await renderEditor({ templateReedId: reed.id });

@@ -1,13 +1,18 @@
 import {
+  act,
   fireEventAsync,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import times from 'lodash/times';
 
 import { findRunningSession } from '@database/runningSession';
+import { updateRecord } from '@database/writes';
 import type { RecordSet } from '@domain/records';
 
+import { setClock } from '../support/clock';
+import { chooseOption } from '../support/interactions';
 import {
   buildBreakInSession,
   buildInstrument,
@@ -18,9 +23,6 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { chooseOption } from '../support/sessions';
-
-const DAY_MS = 86_400_000;
 
 const routine = buildRoutine();
 const clarinet = buildInstrument();
@@ -33,6 +35,9 @@ const retiredReed = buildReedRecord({
   brand: 'Rigotti',
   retiredOn: '2027-01-02',
 });
+
+const buildTodaysStep = () =>
+  buildBreakInSession(routine, { reedId: newReed.id, startedAt: Date.now() });
 
 const renderReeds = async (overrides: RecordSet = {}) => {
   const app = await renderApp({
@@ -82,6 +87,10 @@ const runRowAction = async (label: string, actionName: string) =>
 const findNextReedCard = (summary: string) =>
   screen.findByRole('button', { name: `Up next: ${summary}` });
 
+beforeEach(() => {
+  setClock('2027-01-08T10:00Z');
+});
+
 describe('the list', () => {
   it('shows the empty message without reeds', async () => {
     await renderApp();
@@ -121,10 +130,27 @@ describe('the list', () => {
     expect(await screen.findByText('Clarinet · 1 session')).toBeVisible();
   });
 
+  it('renders only the first rows of 300 retired reeds', async () => {
+    await renderReeds({
+      reeds: times(300, () => buildReedRecord({ retiredOn: '2027-01-02' })),
+    });
+
+    await pressButton('Retired, 300 reeds');
+
+    const rows = await screen.findAllByText('Clarinet · 0 sessions');
+    expect(rows.length).toBeLessThan(50);
+  });
+
   it('marks a breaking-in reed as due', async () => {
     await renderReeds();
 
     expect(await findRow('Reed #20')).toHaveTextContent(/Due today/);
+  });
+
+  it('marks a breaking-in reed as done after its step', async () => {
+    await renderReeds({ sessions: [buildTodaysStep()] });
+
+    expect(screen.getByLabelText('Done today')).toBeVisible();
   });
 
   it('starts a session from a row', async () => {
@@ -175,6 +201,18 @@ describe('filters and search', () => {
     await expectRowLabels([expected]);
   });
 
+  it('stops filtering by a mouthpiece that is deleted', async () => {
+    const { database } = await renderReeds();
+    await chooseFilter('Mouthpiece', 'Vandoren B40');
+    await expectRowLabels(['Reed #2']);
+
+    await act(() =>
+      updateRecord(database, 'mouthpieces', mouthpiece.id, { deleted: true }),
+    );
+
+    expect(await findRow('Reed #10')).toBeVisible();
+  });
+
   it('searches retired reeds too', async () => {
     await renderReeds();
 
@@ -209,7 +247,7 @@ describe('Up next', () => {
       sessions: [
         buildSession({
           reedId: activeReed.id,
-          startedAt: Date.now() - 3 * DAY_MS,
+          startedAt: Date.parse('2027-01-05T10:00Z'),
         }),
       ],
     });
@@ -246,15 +284,9 @@ describe('Up next', () => {
   it('says when the next step is due once nothing is left to play', async () => {
     await renderReeds({
       reeds: [newReed],
-      sessions: [
-        buildBreakInSession(routine, {
-          reedId: newReed.id,
-          startedAt: Date.now(),
-        }),
-      ],
+      sessions: [buildTodaysStep()],
     });
 
     expect(screen.getByText('Reed #20 is due again tomorrow.')).toBeVisible();
-    expect(screen.getByLabelText('Done today')).toBeVisible();
   });
 });

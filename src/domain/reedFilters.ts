@@ -1,6 +1,6 @@
 import deburr from 'lodash/deburr';
 
-import type { ReedRecord } from './records';
+import type { Mouthpiece, ReedRecord } from './records';
 import type { ReedStatus } from './reed';
 import { normalizeName } from './reedMake';
 import { getInstrumentKey } from './rotation';
@@ -19,6 +19,15 @@ export const NO_REED_FILTERS: ReedFilters = {
   status: null,
   searchText: '',
 };
+
+/** Clears `mouthpieceId` once it is no longer one of `mouthpieces`. */
+export const clearDeletedMouthpiece = (
+  filters: ReedFilters,
+  mouthpieces: Mouthpiece[],
+): ReedFilters =>
+  mouthpieces.some(({ id }) => id === filters.mouthpieceId)
+    ? filters
+    : { ...filters, mouthpieceId: null };
 
 const normalizeSearchText = (text: string): string =>
   deburr(normalizeName(text)).replaceAll('#', '');

@@ -27,7 +27,8 @@ export const countDaysSinceLastSession = (
     ? null
     : Math.max(0, countDaysBetween(lastPlayedOn, today));
 
-const selectDueReeds = (reeds: Reed[], today: LocalDate): Reed[] =>
+/** Returns the reeds with a break-in step due on `today`, in label order. */
+export const selectDueReeds = (reeds: Reed[], today: LocalDate): Reed[] =>
   reeds
     .filter(
       ({ breakIn }) => breakIn && getBreakInDayStatus(breakIn, today) === 'due',

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick';
 import Trash from 'lucide-react-native/icons/trash';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Button } from '@components/Button';
 import { ChipGroup } from '@components/ChipGroup';
@@ -31,6 +32,7 @@ import { formatMake } from '@domain/reedMake';
 import { useAction } from '@hooks/useAction';
 import { useConfirm } from '@hooks/useConfirm';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { useLiveForm } from '@hooks/useLiveForm';
 import { useRuntime } from '@hooks/useRuntime';
 
 const TYPE_OPTIONS = ADJUSTMENT_TYPES.map(value => ({
@@ -40,7 +42,7 @@ const TYPE_OPTIONS = ADJUSTMENT_TYPES.map(value => ({
 
 type AdjustmentFormProps = ScreenHeaderProps & {
   reed: ReedRecord;
-  /** Undefined for a new adjustment. */
+  /** Undefined when new or deleted on another device; Save then creates one. */
   adjustment: Adjustment | undefined;
 };
 
@@ -52,13 +54,14 @@ export const AdjustmentForm = ({
   const { database } = useRuntime();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useLiveForm({
     resolver: zodResolver(adjustmentFormSchema),
     defaultValues: {
-      type: adjustment?.type ?? 'sanding',
-      adjustedAt: adjustment?.adjustedAt ?? Date.now(),
-      notes: adjustment?.notes ?? '',
+      type: 'sanding' as const,
+      adjustedAt: Date.now(),
+      notes: '',
     },
+    values: adjustment && pick(adjustment, 'type', 'adjustedAt', 'notes'),
   });
   const { field: type } = useController({ control, name: 'type' });
   const { field: adjustedAt } = useController({ control, name: 'adjustedAt' });

@@ -16,6 +16,7 @@ import { useThemedStyles } from '@hooks/useTheme';
 import { formatDate } from '@utils/formatDate';
 import { formatCount } from '@utils/formatNumber';
 import { joinDetails } from '@utils/joinDetails';
+import { preventLineBreaks } from '@utils/preventLineBreaks';
 
 /** `A` gives `Box A`; a name such as `Box A` or `Spring` stays as it is. */
 const formatBox = (box: string): string =>
@@ -26,9 +27,9 @@ const formatLastSession = (reed: Reed, today: LocalDate): string | null => {
   if (dayCount === null || reed.status === 'retired') {
     return null;
   }
-  return dayCount === 0
-    ? 'played today'
-    : `rested ${formatCount(dayCount, 'day')}`;
+  return preventLineBreaks(
+    dayCount === 0 ? 'played today' : `rested ${formatCount(dayCount, 'day')}`,
+  );
 };
 
 type ReedHeadingProps = {

@@ -25,12 +25,24 @@ import { useToday } from '@hooks/useToday';
 
 import type { ReedEditorData } from './useReedEditorData';
 
+/** A retired reed keeps its number, unless it is from a box before `template`. */
+const getUsedLabels = (
+  template: ReedRecord,
+  { latestReeds, labelsInRotation }: ReedEditorData,
+): string[] => [
+  ...labelsInRotation,
+  ...latestReeds
+    .filter(reed => reed.createdAt >= template.createdAt)
+    .map(reed => reed.label),
+];
+
 const buildNewReed = (
-  { sourceReed, latestReeds, labelsInRotation, instruments }: ReedEditorData,
+  data: ReedEditorData,
   today: LocalDate,
 ): EditableReedFields => {
+  const { sourceReed, latestReeds, instruments } = data;
   const reed = sourceReed
-    ? buildReedFromTemplate(sourceReed, today, labelsInRotation)
+    ? buildReedFromTemplate(sourceReed, today, getUsedLabels(sourceReed, data))
     : buildBlankReed(today, latestReeds.at(0));
   const isInstrumentAvailable = instruments.some(
     ({ id }) => id === reed.instrumentId,

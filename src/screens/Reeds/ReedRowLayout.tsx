@@ -13,8 +13,7 @@ import type { ReedRecord } from '@domain/records';
 import type { SessionStatistics } from '@domain/statistics';
 import { formatCount } from '@utils/formatNumber';
 import { joinDetails } from '@utils/joinDetails';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { preventLineBreaks } from '@utils/preventLineBreaks';
 
 type ReedRowLayoutProps = {
   record: ReedRecord;
@@ -53,10 +52,7 @@ export const ReedRowLayout = ({
           instrumentName,
           record.strength,
           statistics &&
-            formatCount(statistics.sessionCount, 'session').replace(
-              ' ',
-              NO_BREAK_SPACE,
-            ),
+            preventLineBreaks(formatCount(statistics.sessionCount, 'session')),
         )}
         leading={
           <ReedIllustration

@@ -13,7 +13,7 @@ import { IconButton } from '@components/IconButton';
 import { QueryContent } from '@components/QueryContent';
 import { Screen } from '@components/Screen';
 import { SearchField } from '@components/SearchField';
-import { NO_REED_FILTERS } from '@domain/reedFilters';
+import { clearDeletedMouthpiece, NO_REED_FILTERS } from '@domain/reedFilters';
 
 import { ReedList } from './ReedList';
 import { useReedOverview } from './useReedOverview';
@@ -75,7 +75,10 @@ export const ReedsScreen = (): ReactElement => {
           hasReeds ? (
             <ReedList
               overview={overview}
-              filters={filters}
+              filters={clearDeletedMouthpiece(
+                filters,
+                overview.equipment.mouthpieces,
+              )}
               isSearchOpen={isSearchOpen}
               onChangeFilters={setFilters}
             />
