@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import times from 'lodash/times';
 
 import { addReed, closeReed, getReedRow, openReed } from '../steps/reeds';
 import { playSession } from '../steps/sessions';
+import { openExportImport, pickSheet } from '../steps/spreadsheets';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -148,3 +150,62 @@ test('Reeds with nothing left to play', async ({ page }) => {
   await openReed(page, 'Blue thread');
   await captureScreen(page, 'reed-detail-one-session');
 });
+
+test('a reed with 200 sessions, and 300 retired reeds', async ({ page }) => {
+  const formatDate = (dayIndex: number) =>
+    new Date(Date.UTC(2024, 0, 1 + dayIndex)).toISOString().slice(0, 10);
+  const retiredRows = times(300, index => {
+    const date = formatDate(index);
+    return `${date},Cane #${index + 1},Vandoren,600,3,${date}`;
+  });
+  const activeRows = times(200, index => {
+    const rating = 5 - Math.floor((index % 7) / 4 + index / 150);
+    return `${formatDate(300 + index)},Synthetic,Légère,45,${rating},`;
+  });
+  const header = 'Date,Reed,Brand,Minutes,Rating,Reed retired';
+
+  await page.goto('/');
+  await clickButton(page, 'Continue without an account');
+  await openExportImport(page);
+  await pickSheet(page, [header, ...retiredRows, ...activeRows].join('\n'));
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Clarinet');
+  await clickButton(page, 'Import 500 sessions');
+  await clickButton(page, 'See your reeds');
+
+  await clickButton(page, 'Retired, 300 reeds');
+  await expect(getReedRow(page, 'Cane #1')).toBeVisible();
+  await captureScreen(page, 'reeds-large');
+
+  await openReed(page, 'Synthetic');
+  await captureScreen(page, 'reed-detail-large');
+});
+
+for (const [state, role, name] of [
+  ['loading', 'progressbar', 'Loading'],
+  ['error', 'button', 'Try again'],
+] as const) {
+  const captureState = async (page: Page, screenName: string) => {
+    await expect(page.getByRole(role, { name })).toBeVisible();
+    await captureScreen(page, `${screenName}-${state}`);
+  };
+
+  test(`Reeds and Reed Editor, ${state}`, async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByText('Continue without an account')).toBeVisible();
+    await page.goto(`/#${state}`);
+    await clickButton(page, 'Continue without an account');
+    await captureState(page, 'reeds');
+
+    await clickButton(page, 'Add reed');
+    await captureState(page, 'reed-editor');
+  });
+
+  test(`Reed Detail, ${state}`, async ({ page }) => {
+    await page.goto('/?demo');
+    await expect(getReedRow(page, 'Box A #4')).toBeVisible();
+    await page.goto(`/#${state}`);
+    await getReedRow(page, 'Box A #4').click();
+    await captureState(page, 'reed-detail');
+  });
+}
