@@ -35,10 +35,16 @@ export const useSignOut = (): SignOutControls => {
     }
   }, FAILURE_MESSAGE);
 
+  const forceSignOut = useAction(() => {
+    // Otherwise a waiting `signOut` could end a later auth session.
+    stopWaiting.current?.();
+    return account.forceSignOut();
+  }, FAILURE_MESSAGE);
+
   return {
     pending,
     signOut,
-    forceSignOut: useAction(account.forceSignOut, FAILURE_MESSAGE),
+    forceSignOut,
     cancelSignOut: () => {
       stopWaiting.current?.();
       setPending(null);
