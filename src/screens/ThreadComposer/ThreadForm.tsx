@@ -90,7 +90,7 @@ export const ThreadForm = (): ReactElement => {
         multiline
         label="Message"
         placeholder="Your instrument, mouthpiece and reed strength help others to answer."
-        hint="Your draft stays on this phone until you post it."
+        hint="Your draft is saved on this phone."
         characterLimit={MAX_BODY_LENGTH}
         value={form.text.body}
         error={form.fieldErrors.body?.[0]}
