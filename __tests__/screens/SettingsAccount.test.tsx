@@ -10,9 +10,11 @@ import {
   createSyncedDevice,
   fetchReedLabels,
   setConnected,
+  signIn,
   syncDevices,
   type Device,
 } from '../support/device';
+import { addLocalFile } from '../support/mediaDevices';
 import {
   buildRecording,
   buildReedRecord,
@@ -22,6 +24,8 @@ import { pressButton, renderApp, renderScreens } from '../support/renderApp';
 
 const EMAIL = 'player@example.com';
 const reed = buildReedRecord({ label: 'Synced' });
+const session = buildSession({ reedId: reed.id });
+const recording = buildRecording({ reedId: reed.id, sessionId: session.id });
 
 let server: FakeServer;
 let device: Device;
@@ -39,13 +43,25 @@ const findWelcome = () =>
   screen.findByRole('button', { name: 'Sign in with email' });
 
 const recordSessionOffline = async () => {
-  const session = buildSession({ reedId: reed.id });
   setConnected(device, false);
   await device.sync.requestSync();
   await insertRecords(device.database, {
     sessions: [session],
-    recordings: [buildRecording({ reedId: reed.id, sessionId: session.id })],
+    recordings: [recording],
   });
+  await addLocalFile(device, recording);
+};
+
+/** Makes "Sync now" wait, as a long upload does, until the result is called. */
+const stallUploads = () => {
+  const upload = new Subject<void>();
+  device.sync.addSyncNowHandler(() =>
+    lastValueFrom(upload, { defaultValue: undefined }),
+  );
+  return async () => {
+    upload.complete();
+    await act(device.sync.syncNow);
+  };
 };
 
 describe('backup status', () => {
@@ -62,7 +78,7 @@ describe('backup status', () => {
 
     await renderSettings();
 
-    expect(await screen.findByText('2 hours ago')).toBeOnTheScreen();
+    expect(await screen.findByText('2 h ago')).toBeOnTheScreen();
   });
 
   it('counts what waits while offline', async () => {
@@ -73,6 +89,18 @@ describe('backup status', () => {
     expect(
       await screen.findByText('2 changes and 1 recording waiting'),
     ).toBeOnTheScreen();
+  });
+
+  it('does not count audio that only another device can upload', async () => {
+    await createSyncedDevice(server, EMAIL, {
+      sessions: [session],
+      recordings: [recording],
+    });
+    await syncDevices(device);
+
+    await renderSettings();
+
+    expect(await screen.findByText('Backed up')).toBeOnTheScreen();
   });
 
   it('recovers from a failure with "Sync now"', async () => {
@@ -160,17 +188,28 @@ describe('signing out', () => {
   });
 
   it('can be cancelled while it backs up', async () => {
-    const upload = new Subject<void>();
-    device.sync.addSyncNowHandler(() =>
-      lastValueFrom(upload, { defaultValue: undefined }),
-    );
+    const completeUploads = stallUploads();
     await startSignOut();
 
     await pressButton('Cancel');
-    upload.complete();
-    await act(device.sync.syncNow);
+    await completeUploads();
 
     expect(await fetchReedLabels(device)).toEqual(['Synced']);
+  });
+
+  it('is not repeated by a retry that outlasts "Sign out anyway"', async () => {
+    await recordSessionOffline();
+    await startSignOut();
+    await screen.findByText('Not everything is backed up');
+    const completeUploads = stallUploads();
+    await pressButton('Try again');
+    await pressButton('Sign out anyway');
+    await findWelcome();
+    await act(() => signIn(device, server, EMAIL));
+
+    await completeUploads();
+
+    expect(device.store.getState().account.profile).not.toBeNull();
   });
 });
 

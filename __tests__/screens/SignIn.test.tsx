@@ -225,4 +225,22 @@ describe('signing in from Settings', () => {
     expect(await screen.findByText('Backed up')).toBeOnTheScreen();
     expect(await fetchReedLabels(device)).toEqual([]);
   });
+
+  it('backs up a deleted account’s journal again when the player agrees', async () => {
+    const device = await createSyncedDevice(server, EMAIL, {
+      reeds: [buildReedRecord({ label: 'Kept' })],
+    });
+    await device.api.deleteAccount();
+    await syncDevices(device);
+    await renderScreens(device, { tab: 'Settings' });
+    await submitEmail();
+    await submitCode();
+
+    await pressButton('Sign in and back up');
+    await findSelectedTab('Settings');
+    await syncDevices(device);
+
+    const tablet = await createSyncedDevice(server, EMAIL);
+    expect(await fetchReedLabels(tablet)).toEqual(['Kept']);
+  });
 });

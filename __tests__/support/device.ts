@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { fetchRecords } from '@database/queries';
-import { fetchPendingBackup } from '@database/unsyncedRecords';
+import { fetchUnsyncedRecords } from '@database/unsyncedRecords';
 import type { RecordSet } from '@domain/records';
 import { preferencesChanged } from '@store/preferencesSlice';
 
@@ -83,4 +83,4 @@ export const fetchReedLabels = async ({ database }: Pick<Device, 'database'>) =>
   (await fetchRecords(database, 'reeds')).map(reed => reed.label).sort();
 
 export const countPendingChanges = async ({ database }: Device) =>
-  (await fetchPendingBackup(database)).changeCount;
+  (await fetchUnsyncedRecords(database)).length;

@@ -55,12 +55,17 @@ const countUnsyncedRecords = async (database: Database): Promise<number> => {
 };
 
 /** Leaves out recordings of a deleted session, which are never uploaded. */
-const countPendingRecordings = async (database: Database): Promise<number> => {
-  const recordings = await fetchRecords(
+const countPendingRecordings = async (
+  database: Database,
+  localRecordingIds: string[],
+): Promise<number> => {
+  const localIds = new Set(localRecordingIds);
+  const pendingRecordings = await fetchRecords(
     database,
     'recordings',
     Q.where('remote_path', null),
   );
+  const recordings = pendingRecordings.filter(({ id }) => localIds.has(id));
   const sessions = await fetchInChunks(
     recordings.map(recording => recording.sessionId),
     ids => fetchRecords(database, 'sessions', Q.where('id', Q.oneOf(ids))),
@@ -69,10 +74,12 @@ const countPendingRecordings = async (database: Database): Promise<number> => {
   return recordings.filter(({ sessionId }) => sessionIds.has(sessionId)).length;
 };
 
+/** `localRecordingIds` lists the recordings whose media is on this device. */
 export const fetchPendingBackup = async (
   database: Database,
+  localRecordingIds: string[],
 ): Promise<PendingBackup> => ({
   changeCount: await countUnsyncedRecords(database),
-  recordingCount: await countPendingRecordings(database),
+  recordingCount: await countPendingRecordings(database, localRecordingIds),
   hasRunningSession: (await findRunningSession(database)) !== null,
 });

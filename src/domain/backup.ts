@@ -1,7 +1,7 @@
 /** What exists only on this device. */
 export type PendingBackup = {
   changeCount: number;
-  /** Recordings whose audio is not on the server. */
+  /** Recordings whose media is on this device and not on the server. */
   recordingCount: number;
   hasRunningSession: boolean;
 };

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { findRecord } from '@database/queries';
 import { updateRecord } from '@database/writes';
 
@@ -14,10 +16,12 @@ import {
 import { insertRecords } from '../../support/database';
 import {
   countPendingChanges,
+  createDevice,
   createSyncedDevice,
   fetchReedLabels,
   relaunchDevice,
   setConnected,
+  signIn,
   syncDevices,
   type Device,
 } from '../../support/device';
@@ -88,6 +92,23 @@ describe('after the server is restored from a backup', () => {
     expect(await findRecord(database, 'reeds', reed.id)).toMatchObject({
       notes: 'Edited',
     });
+  });
+
+  it('a device backs up its journal again to an account that the server lost', async () => {
+    const email = createUniqueEmail();
+    const phone = await createDevice(server, { reeds: [reed] });
+    await loseServerChanges(async () => {
+      await signIn(phone, server, email);
+      await syncDevices(phone);
+    });
+    const result = await signIn(phone, server, email);
+    assert(result.status === 'ownerConflict' && result.transferJournal);
+
+    await result.transferJournal();
+    await syncDevices(phone);
+
+    const tablet = await createSyncedDevice(server, email);
+    expect(await fetchReedLabels(tablet)).toEqual(['Before']);
   });
 
   it('nothing is lost when another device has reused the revisions, wherever the recovery is killed', () =>

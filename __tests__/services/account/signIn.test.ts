@@ -102,6 +102,14 @@ describe('signing in after the refresh token was refused', () => {
     });
   });
 
+  it('offers no transfer of the journal to another email address', async () => {
+    const device = await createRefusedDevice();
+
+    expect(await signIn(device, server, OTHER_EMAIL)).toMatchObject({
+      transferJournal: null,
+    });
+  });
+
   it('keeps the journal out of the other account until the player answers', async () => {
     const device = await createRefusedDevice();
     await signIn(device, server, OTHER_EMAIL);

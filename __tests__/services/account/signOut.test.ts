@@ -16,6 +16,7 @@ import {
   syncDevices,
   type Device,
 } from '../../support/device';
+import { addLocalFile } from '../../support/mediaDevices';
 import { interceptNextRequest, stallNextRequest } from '../../support/network';
 import {
   buildRecording,
@@ -26,6 +27,7 @@ import {
 const EMAIL = 'player@example.com';
 const reed = buildReedRecord({ label: 'Synced' });
 const session = buildSession({ reedId: reed.id });
+const recording = buildRecording({ reedId: reed.id, sessionId: session.id });
 
 let server: FakeServer;
 let device: Device;
@@ -46,6 +48,13 @@ describe('signing out with everything backed up', () => {
 
     expect(await hasAnyRecord(device.database)).toBe(false);
     expect(await device.services.tokenStorage.readTokens()).toBeNull();
+  });
+
+  it('does not wait for audio that only another device can upload', async () => {
+    await createSyncedDevice(server, EMAIL, { recordings: [recording] });
+    await syncDevices(device);
+
+    expect(await device.account.signOut()).toEqual({ status: 'signedOut' });
   });
 
   it('lets other features erase their data', async () => {
@@ -134,10 +143,10 @@ describe('signing out with something not backed up', () => {
   });
 
   it('counts a recording whose audio is not uploaded', async () => {
-    await insertRecords(device.database, {
-      recordings: [buildRecording({ reedId: reed.id, sessionId: session.id })],
-    });
+    await insertRecords(device.database, { recordings: [recording] });
     await syncDevices(device);
+    setConnected(device, false);
+    await addLocalFile(device, recording);
 
     expect(await device.account.signOut()).toMatchObject({
       pending: { changeCount: 0, recordingCount: 1 },

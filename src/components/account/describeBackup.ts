@@ -1,17 +1,10 @@
-import upperFirst from 'lodash/upperFirst';
-import moment from 'moment';
-
 import { hasPendingUploads } from '@domain/backup';
 import type { Timestamp } from '@domain/records';
 import { formatCount } from '@utils/formatNumber';
+import { formatTimeAgo } from '@utils/formatTimeAgo';
 
 import { describePendingBackup } from './describePendingBackup';
 import type { BackupSummary } from './useBackupSummary';
-
-const MINUTE_MS = 60_000;
-
-const formatTimeSince = (timestamp: Timestamp, now: Timestamp): string =>
-  now - timestamp < MINUTE_MS ? 'just now' : moment(timestamp).from(now);
 
 export const describeBackup = (
   {
@@ -25,9 +18,9 @@ export const describeBackup = (
   now: Timestamp,
 ): { title: string; subtitle: string } => {
   const timeText =
-    lastSyncedAt === null ? '' : formatTimeSince(lastSyncedAt, now);
+    lastSyncedAt === null ? '' : formatTimeAgo(lastSyncedAt, now);
   const lastBackupText = timeText
-    ? `Last backup ${timeText}`
+    ? `Last backup: ${timeText}`
     : 'Not backed up yet';
   const waitingText = `${describePendingBackup({ ...pending, hasRunningSession: false })} waiting`;
   const progressText = hasPendingUploads(pending)
@@ -38,7 +31,7 @@ export const describeBackup = (
     case 'signedOut':
       return {
         title: 'Not backed up',
-        subtitle: 'Your journal is only on this phone',
+        subtitle: 'Saved only on this phone',
       };
     case 'signInRequired':
       return { title: 'Sign-in needed', subtitle: progressText };
@@ -69,6 +62,6 @@ export const describeBackup = (
             : lastBackupText,
       };
     case 'backedUp':
-      return { title: 'Backed up', subtitle: upperFirst(timeText) };
+      return { title: 'Backed up', subtitle: timeText };
   }
 };

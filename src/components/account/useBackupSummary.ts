@@ -1,3 +1,6 @@
+import { useCallback } from 'react';
+
+import type { Database } from '@nozbe/watermelondb';
 import { useIsFocused } from '@react-navigation/native';
 
 import { fetchPendingBackup } from '@database/unsyncedRecords';
@@ -27,7 +30,12 @@ export const useBackupSummary = (): QueryState<BackupSummary> => {
   const isConnected = useAppSelector(state => state.connection.isConnected);
   const failedUploadCount = useAppSelector(selectFailedUploadCount);
   const uploadBlocker = useAppSelector(selectUploadBlocker);
-  const query = useLiveQuery(TABLE_NAMES, fetchPendingBackup, {
+  const localRecordingIds = useAppSelector(state => state.media.localIds);
+  const runQuery = useCallback(
+    (database: Database) => fetchPendingBackup(database, localRecordingIds),
+    [localRecordingIds],
+  );
+  const query = useLiveQuery(TABLE_NAMES, runQuery, {
     isEnabled: useIsFocused(),
   });
   if (query.status !== 'ready') {

@@ -19,6 +19,11 @@ export type OwnerConflict = {
   owner: JournalOwner;
   pending: PendingBackup;
   replaceJournal: () => Promise<void>;
+  /**
+   * Gives the journal to the new account. Null unless that has the owner's email
+   * address, which means that the owner's account is no longer on the server.
+   */
+  transferJournal: (() => Promise<void>) | null;
   cancelSignIn: () => void;
 };
 
@@ -49,16 +54,22 @@ type Dependencies = {
 };
 
 export const createAccountService = (
-  { database, store }: CoreRuntime,
+  { services, database, store }: CoreRuntime,
   { api, authApi, auth, ownership, sync }: Dependencies,
 ): AccountService => {
+  const loadPendingBackup = async (): Promise<PendingBackup> =>
+    fetchPendingBackup(
+      database,
+      await services.audio.mediaFiles.listRecordingIds(),
+    );
+
   const destroyRecords = (): Promise<void> =>
     database.write(() => destroyAllRecords(database));
 
   /** One write, so that no edit falls between the check and the removal. */
   const destroyRecordsIfBackedUp = (): Promise<PendingBackup> =>
     database.write(async () => {
-      const pending = await fetchPendingBackup(database);
+      const pending = await loadPendingBackup();
       if (isFullyBackedUp(pending)) {
         await destroyAllRecords(database);
       }
@@ -80,12 +91,16 @@ export const createAccountService = (
   ): Promise<OwnerConflict> => ({
     status: 'ownerConflict',
     owner,
-    pending: await fetchPendingBackup(database),
+    pending: await loadPendingBackup(),
     replaceJournal: () =>
       sync.runExclusively(async () => {
         await destroyRecords();
         await ownership.replaceOwner(authSession);
       }),
+    transferJournal:
+      owner.email === authSession.profile.email
+        ? () => sync.runExclusively(() => ownership.setOwner(authSession))
+        : null,
     cancelSignIn: () => revokeTokens(authSession.token),
   });
 
