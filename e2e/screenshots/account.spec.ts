@@ -14,7 +14,19 @@ const clickButton = (page: Page, name: string | RegExp) =>
 const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
-const captureState = async (page: Page, text: string, name: string) => {
+const reopenSettings = async (page: Page) => {
+  await page.goto('/');
+  await openTab(page, 'Settings');
+};
+
+/** A route handler that keeps its request pending. */
+const stallRequest = () => {};
+
+const captureState = async (
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) => {
   await expect(page.getByText(text, { exact: true })).toBeVisible();
   await captureScreen(page, name);
 };
@@ -95,6 +107,41 @@ test('signing out and deleting the account', async ({
   await captureState(page, 'Not everything is backed up', 'sign-out-warning');
 });
 
+test('backup in progress', async ({ page, server }) => {
+  await page.route('**/sync/pull?*', stallRequest);
+  await page.goto('/?demo');
+  await openTab(page, 'Settings');
+  await captureState(page, 'Not backed up', 'backup-signed-out');
+
+  await clickButton(page, 'Sign in');
+  await completeSignIn(page, server, EMAIL);
+  await clickButton(page, 'Continue while it restores');
+  await captureState(page, 'Restoring…', 'backup-restoring');
+
+  await page.route('**/sync/push', stallRequest);
+  await page.unroute('**/sync/pull?*');
+  await reopenSettings(page);
+  await captureState(page, 'Syncing…', 'backup-syncing');
+
+  await page.route('**/api/media/*', stallRequest);
+  await page.unroute('**/sync/push');
+  await reopenSettings(page);
+  await expect(page.getByText(/^Last backup/)).toBeVisible();
+  await captureState(page, /^\d+ recordings waiting$/, 'backup-waiting');
+});
+
+test('a rejected record', async ({ page, server }) => {
+  await page.route('**/sync/push', route => {
+    const [{ id }] = route.request().postDataJSON().changes.reeds;
+    const rejected = [{ table: 'reeds', id, reason: 'label is invalid' }];
+    return route.fulfill({ json: { rejected } });
+  });
+  await signIn(page, server, EMAIL);
+  await addReed(page, 'Box A #1');
+  await openTab(page, 'Settings');
+  await captureState(page, '1 change couldn’t be backed up', 'backup-rejected');
+});
+
 test('backup problems', async ({ page, context, server }) => {
   await signIn(page, server, EMAIL);
   await context.setOffline(true);
@@ -108,8 +155,7 @@ test('backup problems', async ({ page, context, server }) => {
 
   await runQuery(server.environment.DATABASE_URL, 'DELETE FROM auth_sessions');
   await server.start();
-  await page.reload();
-  await openTab(page, 'Settings');
+  await reopenSettings(page);
   await captureState(page, 'Sign-in needed', 'backup-sign-in-needed');
 
   await clickButton(page, 'Sign in');
@@ -118,4 +164,18 @@ test('backup problems', async ({ page, context, server }) => {
     .getByLabel('6-digit code')
     .fill(await server.takeLoginCode('other@example.com'));
   await captureState(page, 'Replace this journal?', 'sign-in-other-account');
+});
+
+test('an account that the server lost', async ({ page, server }) => {
+  await signIn(page, server, EMAIL);
+  await addReed(page, 'Box A #1');
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Backed up', { exact: true })).toBeVisible();
+  await runQuery(server.environment.DATABASE_URL, 'TRUNCATE accounts CASCADE');
+  await reopenSettings(page);
+
+  await clickButton(page, 'Sign in');
+  await requestCode(page, EMAIL);
+  await page.getByLabel('6-digit code').fill(await server.takeLoginCode(EMAIL));
+  await captureState(page, 'Back up this journal?', 'sign-in-lost-account');
 });
