@@ -25,7 +25,7 @@ import { useJournalQuery } from './useJournalQuery';
 import { WeekCard } from './WeekCard';
 
 const LIFESPAN_FOOTNOTE =
-  'Hours played by reeds that wore out, leaving out any that chipped, warped, got lost or were never good. Stars are the average rating of all of them.';
+  'Hours leave out reeds that chipped, warped, got lost or were never good. Stars are your average rating.';
 const NO_LIFESPAN_FOOTNOTE =
   'Retire a worn-out reed, and you’ll see here how long its make lasts. Stars are your average rating.';
 
