@@ -69,7 +69,7 @@ it('removes the notice once permission is given in the phone’s settings', asyn
   await act(async () => setAppState('active'));
 
   await waitFor(() =>
-    expect(screen.queryByText('Notifications are off')).toBeNull(),
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen(),
   );
 });
 

@@ -100,6 +100,25 @@ it('keeps a name that another device stored meanwhile', async () => {
   );
 });
 
+it('saves a copy of a routine that another device deleted meanwhile', async () => {
+  const { database } = await openRoutine();
+  await fillField('Name', 'Renamed');
+
+  await act(() =>
+    updateRecord(database, 'routines', routine.id, { deleted: true }),
+  );
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Delete routine')).not.toBeOnTheScreen(),
+  );
+  await pressButton('Save routine');
+
+  await waitFor(async () =>
+    expect(await fetchRecords(database, 'routines')).toMatchObject([
+      { name: 'Renamed', steps: routine.steps },
+    ]),
+  );
+});
+
 it('keeps the form when the write fails', async () => {
   const { database } = await openRoutine();
   await fillField('Name', 'Renamed');
