@@ -2,8 +2,8 @@ import type { Database } from '@nozbe/watermelondb';
 
 import { saveImportedRecords } from '@database/spreadsheets';
 import type { SheetKind } from '@domain/csv/columns';
+import type { ImportAnswers } from '@domain/csv/import/resolveFormats';
 import { suggestColumnMatch } from '@domain/csv/matchColumns';
-import type { ImportAnswers } from '@domain/csv/resolveFormats';
 import { exportSheet, previewImport, readSheet } from '@services/spreadsheets';
 import type { PickedFile } from '@services/types';
 

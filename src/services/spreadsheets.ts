@@ -10,16 +10,16 @@ import type { SheetKind } from '@domain/csv/columns';
 import { FileRefusedError } from '@domain/csv/errors';
 import { formatSheet } from '@domain/csv/formatSheet';
 import {
+  planImport,
+  type ImportPlan,
+  type ImportRequest,
+} from '@domain/csv/import/planImport';
+import type { ImportQuestion } from '@domain/csv/import/resolveFormats';
+import {
   MAX_IMPORT_BYTES,
   parseSheet,
   type Sheet,
 } from '@domain/csv/parseSheet';
-import {
-  planImport,
-  type ImportPlan,
-  type ImportRequest,
-} from '@domain/csv/planImport';
-import type { ImportQuestion } from '@domain/csv/resolveFormats';
 
 import type { PickedFile, SharedFile } from './types';
 

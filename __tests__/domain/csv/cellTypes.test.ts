@@ -1,5 +1,5 @@
-import { ratingCell } from '@domain/csv/cellTypes';
-import { instrumentTypeCell } from '@domain/csv/choiceCells';
+import { ratingCell } from '@domain/csv/cells/cellTypes';
+import { instrumentTypeCell } from '@domain/csv/cells/choiceCells';
 
 const context = {
   header: 'Rating',

@@ -2,7 +2,7 @@ import {
   listDateOrders,
   parseDateTime,
   parseTimeOfDay,
-} from '@domain/csv/parseDate';
+} from '@domain/csv/cells/parseDate';
 
 it.each([
   '2026-03-14',

@@ -1,4 +1,4 @@
-import { parseDuration } from '@domain/csv/parseDuration';
+import { parseDuration } from '@domain/csv/cells/parseDuration';
 
 const context = { header: 'Duration', clockUnit: 'hours' } as const;
 

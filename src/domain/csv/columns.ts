@@ -10,13 +10,13 @@ import {
   timeOfDayCell,
   timestampCell,
   type CellType,
-} from './cellTypes';
+} from './cells/cellTypes';
 import {
   adjustmentTypeCell,
   instrumentTypeCell,
   retireReasonCell,
   statusCell,
-} from './choiceCells';
+} from './cells/choiceCells';
 
 export const SHEET_KINDS = ['reeds', 'sessions', 'adjustments'] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];

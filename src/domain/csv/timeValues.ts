@@ -1,8 +1,8 @@
 import type { LocalDate, Timestamp } from '../records';
 
+import { toLocalTimestamp } from './cells/parseDate';
 import type { TimeValues } from './columns';
 import { RowError } from './errors';
-import { toLocalTimestamp } from './parseDate';
 
 const NOON_SEC = 12 * 3600;
 

@@ -7,7 +7,7 @@ import { Button } from '@components/Button';
 import { EmptyState } from '@components/EmptyState';
 import { Screen } from '@components/Screen';
 import { Typography } from '@components/Typography';
-import type { ImportPlan } from '@domain/csv/planImport';
+import type { ImportPlan } from '@domain/csv/import/planImport';
 import { useAnnounce } from '@hooks/useAnnounce';
 import { formatCount } from '@utils/formatNumber';
 

@@ -5,7 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Icon } from '@components/Icon';
 import { ListRow } from '@components/ListRow';
 import { RatingValue } from '@components/RatingValue';
-import type { ImportPlan } from '@domain/csv/planImport';
+import type { ImportPlan } from '@domain/csv/import/planImport';
 import { ADJUSTMENT_LABELS, REED_STATUS_LABELS } from '@domain/labels';
 import type {
   Adjustment,

@@ -8,7 +8,7 @@ import { Notice } from '@components/Notice';
 import { Screen } from '@components/Screen';
 import { ScreenList } from '@components/ScreenList';
 import { Typography } from '@components/Typography';
-import type { ImportPlan } from '@domain/csv/planImport';
+import type { ImportPlan } from '@domain/csv/import/planImport';
 import { useThemedStyles } from '@hooks/useTheme';
 import { useToday } from '@hooks/useToday';
 

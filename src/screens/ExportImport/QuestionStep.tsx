@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@components/ListGroup';
 import { ListRow } from '@components/ListRow';
 import { Screen } from '@components/Screen';
-import type { ImportAnswers, ImportQuestion } from '@domain/csv/resolveFormats';
+import type {
+  ImportAnswers,
+  ImportQuestion,
+} from '@domain/csv/import/resolveFormats';
 
 import { describeQuestion } from './describeQuestion';
 import { StepHeading } from './StepHeading';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Theme } from '@/theme/theme';
 import { PressableOpacity } from '@components/PressableOpacity';
 import { Typography } from '@components/Typography';
-import type { ImportPlan } from '@domain/csv/planImport';
+import type { ImportPlan } from '@domain/csv/import/planImport';
 import { useThemedStyles } from '@hooks/useTheme';
 import { formatInteger } from '@utils/formatNumber';
 

@@ -1,8 +1,11 @@
 import moment from 'moment';
 
-import { parseDateTime, type DateOrder } from '@domain/csv/parseDate';
-import { parseDuration, type ClockUnit } from '@domain/csv/parseDuration';
-import type { ImportAnswers, ImportQuestion } from '@domain/csv/resolveFormats';
+import { parseDateTime, type DateOrder } from '@domain/csv/cells/parseDate';
+import { parseDuration, type ClockUnit } from '@domain/csv/cells/parseDuration';
+import type {
+  ImportAnswers,
+  ImportQuestion,
+} from '@domain/csv/import/resolveFormats';
 import { INSTRUMENT_LABELS } from '@domain/labels';
 import { INSTRUMENT_TYPES } from '@domain/records';
 import { formatExactDuration } from '@utils/formatDuration';

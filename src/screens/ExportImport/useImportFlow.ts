@@ -2,10 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 
 import { saveImportedRecords } from '@database/spreadsheets';
 import { FileRefusedError } from '@domain/csv/errors';
+import type { ImportPlan } from '@domain/csv/import/planImport';
+import type {
+  ImportAnswers,
+  ImportQuestion,
+} from '@domain/csv/import/resolveFormats';
 import { suggestColumnMatch, type ColumnMatch } from '@domain/csv/matchColumns';
 import type { Sheet } from '@domain/csv/parseSheet';
-import type { ImportPlan } from '@domain/csv/planImport';
-import type { ImportAnswers, ImportQuestion } from '@domain/csv/resolveFormats';
 import { useAction, type Action } from '@hooks/useAction';
 import { useRuntime } from '@hooks/useRuntime';
 import { previewImport, readSheet } from '@services/spreadsheets';

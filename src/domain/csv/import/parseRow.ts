@@ -1,10 +1,10 @@
 import truncate from 'lodash/truncate';
 
-import type { SheetFormats } from './cellTypes';
-import type { Column, Columns, Row } from './columns';
-import { RowError } from './errors';
-import type { ColumnMatch } from './matchColumns';
-import { getCellText, type SheetRow } from './parseSheet';
+import type { SheetFormats } from '../cells/cellTypes';
+import type { Column, Columns, Row } from '../columns';
+import { RowError } from '../errors';
+import type { ColumnMatch } from '../matchColumns';
+import { getCellText, type SheetRow } from '../parseSheet';
 
 export type SheetLayout = SheetFormats &
   Pick<ColumnMatch, 'indexByField'> & { headers: string[] };

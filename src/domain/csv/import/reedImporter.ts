@@ -1,11 +1,11 @@
-import type { LocalDate, ReedRecord } from '../records';
-import { getMakeKey } from '../reedMake';
+import type { LocalDate, ReedRecord } from '../../records';
+import { getMakeKey } from '../../reedMake';
+import { REED_COLUMNS } from '../columns';
+import { toNameKey } from '../matchKeys';
 
-import { buildReferencedReed } from './buildReferencedReed';
-import { REED_COLUMNS } from './columns';
-import type { Importer } from './importer';
-import { toNameKey } from './matchKeys';
-import { hasCompatibleDetails } from './reedResolver';
+import { buildReed } from './buildReed';
+import type { Importer } from './classifyRows';
+import { hasCompatibleDetails } from './resolveReed';
 
 /** A reed opened `today` proves nothing: that is the default for an undated row. */
 const isOpenedAfterRetirement = (
@@ -20,7 +20,7 @@ export const reedImporter: Importer<typeof REED_COLUMNS, ReedRecord> = {
 
   buildRecord: (row, context) => {
     const retiredOn = row.retiredOn || row.status === 'retired';
-    const record = buildReferencedReed({ ...row, retiredOn }, context);
+    const record = buildReed({ ...row, retiredOn }, context);
     return { record, reedLabel: record.label };
   },
 

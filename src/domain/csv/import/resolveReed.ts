@@ -1,21 +1,11 @@
-import type { LocalDate, ReedRecord } from '../records';
-import { normalizeStrength } from '../reedMake';
+import type { LocalDate, ReedRecord } from '../../records';
+import { normalizeStrength } from '../../reedMake';
+import type { ReedReference } from '../columns';
+import { RowError } from '../errors';
+import { toNameKey } from '../matchKeys';
 
-import { buildReferencedReed } from './buildReferencedReed';
-import type { ReedReference } from './columns';
-import type { EquipmentResolver } from './equipmentResolver';
-import { RowError } from './errors';
+import { buildReed } from './buildReed';
 import type { ImportContext } from './importContext';
-import { toNameKey } from './matchKeys';
-import { createNameIndex } from './nameIndex';
-
-/** Finds the reed that a row refers to, and creates it if the journal lacks it. */
-export type ReedResolver = {
-  /** Copies of the stored reeds, followed by the created reeds. */
-  reeds: ReedRecord[];
-  /** Throws `RowError` when `reference` fits several reeds on `date`. */
-  resolveReed: (reference: ReedReference, date: LocalDate) => ReedRecord;
-};
 
 /** The fields that tell apart reeds with the same label. */
 const DETAIL_FIELDS = ['box', 'brand', 'cut', 'strength'] as const;
@@ -74,29 +64,21 @@ const mergeReference = (
   }
 };
 
-export const createReedResolver = (
-  context: ImportContext & EquipmentResolver,
-): ReedResolver => {
-  const index = createNameIndex(
-    context.journal.reeds.map(reed => ({ ...reed })),
-    reed => reed.label,
-  );
-  const reedsById = new Map(index.records.map(reed => [reed.id, reed]));
-
-  const resolveReed = (
-    reference: ReedReference,
-    date: LocalDate,
-  ): ReedRecord => {
-    const knownReed = reference.reedId
-      ? reedsById.get(reference.reedId)
-      : selectReed(index.listByName(reference.label), reference, date);
-    const reed =
-      knownReed ??
-      index.addRecord(buildReferencedReed(reference, context, date));
-    reedsById.set(reed.id, reed);
-    mergeReference(reed, reference, date);
-    return reed;
-  };
-
-  return { reeds: index.records, resolveReed };
+/**
+ * Finds the reed that `reference` describes, or creates it. Throws `RowError`
+ * when `reference` fits several reeds on `date`.
+ */
+export const resolveReed = (
+  reference: ReedReference,
+  date: LocalDate,
+  context: ImportContext,
+): ReedRecord => {
+  const { reeds } = context;
+  const knownReed = reference.reedId
+    ? reeds.recordsById.get(reference.reedId)
+    : selectReed(reeds.listByName(reference.label), reference, date);
+  const reed =
+    knownReed ?? reeds.addRecord(buildReed(reference, context, date));
+  mergeReference(reed, reference, date);
+  return reed;
 };

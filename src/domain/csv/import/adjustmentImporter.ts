@@ -1,8 +1,9 @@
-import type { Adjustment } from '../records';
+import type { Adjustment } from '../../records';
+import { ADJUSTMENT_COLUMNS } from '../columns';
+import { resolveStartTime } from '../timeValues';
 
-import { ADJUSTMENT_COLUMNS } from './columns';
-import type { Importer } from './importer';
-import { resolveStartTime } from './timeValues';
+import type { Importer } from './classifyRows';
+import { resolveReed } from './resolveReed';
 
 const getIdentity = ({ reedId, localDate, type }: Adjustment): unknown[] => [
   reedId,
@@ -20,7 +21,7 @@ export const adjustmentImporter: Importer<
   buildRecord: (row, context) => {
     const { localDate } = row.date;
     const adjustedAt = resolveStartTime(row, 0, context.now);
-    const reed = context.resolveReed(row, localDate);
+    const reed = resolveReed(row, localDate, context);
     const record = {
       ...context.createSyncFields(row.id),
       reedId: reed.id,

@@ -1,18 +1,20 @@
-import type { LocalDate, ReedRecord } from '../records';
+import type { LocalDate, ReedRecord } from '../../records';
+import type { ReedReference } from '../columns';
 
-import type { ReedReference } from './columns';
-import type { EquipmentResolver } from './equipmentResolver';
 import type { ImportContext } from './importContext';
+import { resolveInstrument } from './resolveEquipment';
 
-/** `firstUsedOn` stands in for a missing date opened. */
-export const buildReferencedReed = (
+/** `firstUsedOn` is the default for `openedOn`. */
+export const buildReed = (
   reference: ReedReference,
-  context: ImportContext & EquipmentResolver,
+  context: ImportContext,
   firstUsedOn?: LocalDate,
 ): ReedRecord => {
-  const { label, reedInstrumentName } = reference;
-  const instrument =
-    reference.reedInstrument ?? context.getFallbackInstrument(label);
+  const { label, reedInstrument, reedInstrumentName } = reference;
+  const instrument = reedInstrument ?? context.fallbackInstrument;
+  if (!reedInstrument) {
+    context.labelsWithoutInstrument.push(label);
+  }
   const retiredOn =
     reference.retiredOn === true ? context.today : reference.retiredOn || null;
 
@@ -21,7 +23,7 @@ export const buildReferencedReed = (
     label,
     instrument,
     instrumentId: reedInstrumentName
-      ? context.resolveInstrument(reedInstrumentName, instrument).id
+      ? resolveInstrument(reedInstrumentName, instrument, context).id
       : null,
     brand: reference.brand ?? '',
     cut: reference.cut ?? '',

@@ -1,18 +1,32 @@
 import partition from 'lodash/partition';
 
-import type { SyncedRecord } from '../records';
+import type { SyncedRecord } from '../../records';
+import type { Columns, Row } from '../columns';
+import { RowError } from '../errors';
+import type { SheetRow } from '../parseSheet';
 
-import type { Columns } from './columns';
-import { RowError } from './errors';
-import { findDuplicates } from './findDuplicates';
-import type { Importer, RowContext } from './importer';
+import { findDuplicates, type DuplicateRule } from './findDuplicates';
+import type { ImportContext } from './importContext';
 import { createRowParser, type SheetLayout } from './parseRow';
-import type { SheetRow } from './parseSheet';
 
 const ROWS_PER_PROGRESS_REPORT = 500;
 
-export type ValidRow<R> = { lineNumber: number; reedLabel: string; record: R };
-export type InvalidRow = { lineNumber: number; cause: string };
+/** Turns the rows of one kind of sheet into records. */
+export type Importer<C extends Columns, R> = {
+  columns: C;
+  /** The column that holds the id of the row's own record. */
+  idField: keyof C & string;
+  /** Throws `RowError` for a row that the journal cannot store. */
+  buildRecord: (
+    row: Row<C>,
+    context: ImportContext,
+  ) => { record: R; reedLabel: string };
+  /** For rows without an id. */
+  listDuplicateRules: (context: ImportContext) => DuplicateRule<R>[];
+};
+
+type ValidRow<R> = { lineNumber: number; reedLabel: string; record: R };
+type InvalidRow = { lineNumber: number; cause: string };
 
 export type ClassifiedRows<R> = {
   newRows: ValidRow<R>[];
@@ -26,7 +40,7 @@ export type ProgressListener = (progress: number) => Promise<void>;
 type RowSource = {
   rows: SheetRow[];
   layout: SheetLayout;
-  context: RowContext;
+  context: ImportContext;
   onProgress: ProgressListener;
 };
 

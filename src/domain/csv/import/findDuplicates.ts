@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import type { SyncedRecord } from '../records';
+import type { SyncedRecord } from '../../records';
 
 /** Two records are the same when their key values are equal and `isMatch` agrees. */
 export type DuplicateRule<R> = {

@@ -2,9 +2,9 @@ import round from 'lodash/round';
 
 import { formatInteger } from '@utils/formatNumber';
 
-import { MAX_RATING, MIN_RATING } from '../limits';
-import type { LocalDate, Timestamp } from '../records';
-import { countCodePoints } from '../text';
+import { MAX_RATING, MIN_RATING } from '../../limits';
+import type { LocalDate, Timestamp } from '../../records';
+import { countCodePoints } from '../../text';
 
 import {
   parseDateTime,

@@ -1,4 +1,4 @@
-import type { LocalDate, Timestamp } from '../records';
+import type { LocalDate, Timestamp } from '../../records';
 
 // These functions run for every row, where moment is too slow without a JIT.
 

@@ -3,10 +3,10 @@ import {
   INSTRUMENT_LABELS,
   REED_STATUS_LABELS,
   RETIRE_REASON_LABELS,
-} from '../labels';
+} from '../../labels';
+import { toWordKey } from '../matchKeys';
 
 import type { CellType } from './cellTypes';
-import { toWordKey } from './matchKeys';
 
 type ChoiceCell<T> = Omit<CellType<T>, 'parse'> & {
   parse: (text: string) => T | null;

@@ -1,5 +1,8 @@
-import { toLocalDate } from '../calendar';
-import type { RecordByTable, SyncedRecord, Timestamp } from '../records';
+import type { RecordByTable, SyncedRecord } from '../../records';
+import type { SheetKind } from '../columns';
+import type { Journal } from '../journal';
+import type { ColumnMatch } from '../matchColumns';
+import type { Sheet } from '../parseSheet';
 
 import { adjustmentImporter } from './adjustmentImporter';
 import {
@@ -7,15 +10,13 @@ import {
   type ClassifiedRows,
   type ProgressListener,
 } from './classifyRows';
-import type { SheetKind } from './columns';
-import { createEquipmentResolver } from './equipmentResolver';
-import type { ImportContext } from './importContext';
-import type { RowContext } from './importer';
-import type { Journal } from './journal';
-import type { ColumnMatch } from './matchColumns';
-import type { Sheet } from './parseSheet';
+import {
+  createImportContext,
+  type ImportContext,
+  type ImportEnvironment,
+} from './importContext';
+import type { RecordIndex } from './recordIndex';
 import { reedImporter } from './reedImporter';
-import { createReedResolver } from './reedResolver';
 import {
   resolveFormats,
   type ImportAnswers,
@@ -38,40 +39,28 @@ export type ImportRequest = {
   onProgress: ProgressListener;
 };
 
-type Environment = { journal: Journal; now: Timestamp; createId: () => string };
-
-/** Returns the `records` with one of `ids` that a resolver added after `storedRecords`. */
 const selectCreated = <R extends SyncedRecord>(
-  records: R[],
-  storedRecords: R[],
+  { createdRecords }: RecordIndex<R>,
   ids: (string | null)[],
 ): R[] => {
   const idSet = new Set(ids);
-  return records.slice(storedRecords.length).filter(({ id }) => idSet.has(id));
+  return createdRecords.filter(({ id }) => idSet.has(id));
 };
 
 /** Leaves out the reeds and equipment that only a skipped row created. */
 const addReferencedRecords = (
   { reeds = [], sessions = [], adjustments = [] }: Partial<Journal>,
-  context: RowContext,
+  context: ImportContext,
 ): Journal => {
-  const { journal } = context;
   const reedIds = [...sessions, ...adjustments].map(({ reedId }) => reedId);
-  const newReeds = [
-    ...reeds,
-    ...selectCreated(context.reeds, journal.reeds, reedIds),
-  ];
+  const newReeds = [...reeds, ...selectCreated(context.reeds, reedIds)];
+  const instrumentIds = [...newReeds, ...sessions].map(
+    ({ instrumentId }) => instrumentId,
+  );
+  const mouthpieceIds = sessions.map(({ mouthpieceId }) => mouthpieceId);
   return {
-    instruments: selectCreated(
-      context.instruments,
-      journal.instruments,
-      [...newReeds, ...sessions].map(({ instrumentId }) => instrumentId),
-    ),
-    mouthpieces: selectCreated(
-      context.mouthpieces,
-      journal.mouthpieces,
-      sessions.map(({ mouthpieceId }) => mouthpieceId),
-    ),
+    instruments: selectCreated(context.instruments, instrumentIds),
+    mouthpieces: selectCreated(context.mouthpieces, mouthpieceIds),
     reeds: newReeds,
     sessions,
     adjustments,
@@ -79,12 +68,12 @@ const addReferencedRecords = (
 };
 
 /**
- * Works out what importing `sheet` would add to `journal`. Returns a question
+ * Calculates what importing `sheet` would add to the journal. Returns a question
  * instead when it needs an answer that `answers` lacks.
  */
 export const planImport = async (
   { sheet, match, answers, onProgress }: ImportRequest,
-  { journal, now, createId }: Environment,
+  environment: ImportEnvironment,
 ): Promise<ImportPlan | ImportQuestion> => {
   await onProgress(0);
   const formats = resolveFormats(sheet, match, answers);
@@ -92,30 +81,11 @@ export const planImport = async (
     return formats;
   }
 
-  const labelsWithoutInstrument: string[] = [];
-  const importContext: ImportContext = {
-    journal,
-    now,
-    today: toLocalDate(now),
-    createSyncFields: id => ({
-      id: id ?? createId(),
-      updatedAt: 0,
-      deleted: false,
-    }),
-    getFallbackInstrument: label => {
-      labelsWithoutInstrument.push(label);
-      return answers.instrument ?? 'other';
-    },
-  };
-  const equipmentContext = {
-    ...importContext,
-    ...createEquipmentResolver(importContext),
-  };
-  const context = {
-    ...equipmentContext,
-    ...createReedResolver(equipmentContext),
-  };
-
+  const { journal } = environment;
+  const context = createImportContext(
+    environment,
+    answers.instrument ?? 'other',
+  );
   const { kind, indexByField } = match;
   const layout = { ...formats, headers: sheet.headers, indexByField };
   const source = { rows: sheet.rows, layout, context, onProgress };
@@ -127,6 +97,8 @@ export const planImport = async (
   };
   const rows = await classifiersByKind[kind]();
 
+  // Only reading every row shows whether a new reed lacks an instrument.
+  const { labelsWithoutInstrument } = context;
   if (labelsWithoutInstrument.length > 0 && !answers.instrument) {
     return { topic: 'instrument', reedLabels: labelsWithoutInstrument };
   }

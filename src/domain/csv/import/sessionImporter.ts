@@ -1,10 +1,17 @@
-import type { Session } from '../records';
-import { getDurationError, getEndTimeError } from '../session';
+import type { Session } from '../../records';
+import { getDurationError, getEndTimeError } from '../../session';
+import { SESSION_COLUMNS } from '../columns';
+import { RowError } from '../errors';
+import { resolveStartTime } from '../timeValues';
 
-import { SESSION_COLUMNS } from './columns';
-import { RowError } from './errors';
-import type { Importer } from './importer';
-import { resolveStartTime } from './timeValues';
+import type { Importer } from './classifyRows';
+import {
+  findInstrumentType,
+  resolveDefaultInstrument,
+  resolveInstrument,
+  resolveMouthpiece,
+} from './resolveEquipment';
+import { resolveReed } from './resolveReed';
 
 const getIdentity = ({
   reedId,
@@ -30,24 +37,26 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
 
     const instrumentType =
       row.instrumentType ??
-      (instrumentName ? context.findInstrumentType(instrumentName) : null);
-    const reed = context.resolveReed(
+      (instrumentName ? findInstrumentType(instrumentName, context) : null);
+    const reed = resolveReed(
       { ...row, reedInstrument: row.reedInstrument ?? instrumentType },
       localDate,
+      context,
     );
     const instrument = instrumentName
-      ? context.resolveInstrument(
+      ? resolveInstrument(
           instrumentName,
           instrumentType ?? reed.instrument,
+          context,
         )
-      : context.resolveDefaultInstrument(reed);
+      : resolveDefaultInstrument(reed, context);
 
     const record = {
       ...context.createSyncFields(row.id),
       reedId: reed.id,
       instrumentId: instrument.id,
       mouthpieceId: mouthpieceName
-        ? context.resolveMouthpiece(mouthpieceName, instrument.id).id
+        ? resolveMouthpiece(mouthpieceName, instrument.id, context).id
         : null,
       startedAt,
       endedAt,

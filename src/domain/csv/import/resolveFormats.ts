@@ -1,17 +1,16 @@
-import type { InstrumentType } from '../records';
-
+import type { InstrumentType } from '../../records';
 import {
   dateCell,
   durationCell,
   retirementCell,
   type CellType,
   type SheetFormats,
-} from './cellTypes';
-import { COLUMNS_BY_KIND } from './columns';
-import type { ColumnMatch } from './matchColumns';
-import { listDateOrders } from './parseDate';
-import { listClockUnits } from './parseDuration';
-import { getCellText, type Sheet } from './parseSheet';
+} from '../cells/cellTypes';
+import { listDateOrders } from '../cells/parseDate';
+import { listClockUnits } from '../cells/parseDuration';
+import { COLUMNS_BY_KIND } from '../columns';
+import type { ColumnMatch } from '../matchColumns';
+import { getCellText, type Sheet } from '../parseSheet';
 
 /** Something that the sheet leaves open, and that only the player can settle. */
 export type ImportQuestion =
