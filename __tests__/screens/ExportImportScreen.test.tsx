@@ -215,10 +215,7 @@ describe('preview', () => {
 });
 
 it.each([
-  [
-    'Save it as CSV UTF-8',
-    buildPickedFile(Buffer.from('Reed\nLégère', 'latin1')),
-  ],
+  ['Save it as UTF-8', buildPickedFile(Buffer.from('Reed\nLégère', 'latin1'))],
   ['This file is too large', { ...buildPickedFile(''), sizeBytes: 21e6 }],
   ['This sheet is too long', buildPickedFile('Reed\n'.repeat(100_002))],
   ['No column names found', buildPickedFile(ROW)],

@@ -69,7 +69,7 @@ test.describe('in an empty app', () => {
 
   test('import refusals', async ({ page }) => {
     const refusals = [
-      ['encoding', 'Save it as CSV', Buffer.from(OWN_SHEET, 'latin1')],
+      ['encoding', 'Save it as UTF-8', Buffer.from(OWN_SHEET, 'latin1')],
       ['header', 'No column names', '1,2,3'],
       ['empty', 'This sheet is empty', '\n'],
       ['quote', 'stray quotation mark', 'Reed\n"A\nB'],

@@ -47,3 +47,11 @@ it('keeps one field for a column and one column for a field', () => {
 
   expect(assignColumn(match, 1, 'label').indexByField).toEqual({ label: 1 });
 });
+
+it('does not read the length of a double reed as a duration', () => {
+  expect(matchColumns(['Length (mm)'], 'sessions').indexByField).toEqual({});
+});
+
+it('reads Reed type as the cut', () => {
+  expect(matchColumns(['Reed type'], 'reeds').indexByField).toEqual({ cut: 0 });
+});

@@ -39,3 +39,10 @@ it.each([
 ])('reads 2 under the header %s as %i seconds', (header, expected) => {
   expect(parseDuration('2', { ...context, header })).toBe(expected);
 });
+
+it.each([
+  ['Seconds', 1800],
+  ['Hours', 6480],
+])('reads 1,800 under the header %s as %i seconds', (header, expected) => {
+  expect(parseDuration('1,800', { ...context, header })).toBe(expected);
+});

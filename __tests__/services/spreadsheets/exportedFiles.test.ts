@@ -146,6 +146,46 @@ describe('import of an export', () => {
     expect(sessions).toMatchObject([{ localDate: '2024-03-15', startedAt }]);
   });
 
+  it.each([
+    ['lasted zero seconds', { durationSec: 0 }],
+    ['lasted three days', { durationSec: 3 * 86_400 }],
+    [
+      'was timed on a clock that is ahead',
+      { startedAt: Date.parse('2999-03-14T12:00Z'), localDate: '2999-03-14' },
+    ],
+  ])('keeps a session that %s', async (_case, fields) => {
+    const { sessions } = await importIntoEmptyApp(
+      await exportSessions({ sessions: [{ ...session, ...fields }] }),
+    );
+
+    expect(sessions).toMatchObject([fields]);
+  });
+
+  it('refuses a duration that the server cannot store', async () => {
+    const text = (await exportSessions()).replace(',12.5,', ',99999999,');
+
+    const { invalidRows } = await importText(await createTestDatabase(), text);
+
+    expect(invalidRows).toEqual([
+      { lineNumber: 2, cause: 'A session can last up to 24 hours.' },
+    ]);
+  });
+
+  it.each([
+    { label: 'Total' },
+    { openedOn: '1965-03-14' },
+    { openedOn: '2999-03-14' },
+    { openedOn: '2024-03-14', retiredOn: '2024-03-13' },
+  ])('keeps a reed with %j', async fields => {
+    const database = await createJournal({ reeds: [{ ...reed, ...fields }] });
+
+    const { reeds } = await importIntoEmptyApp(
+      await exportText(database, 'reeds'),
+    );
+
+    expect(reeds).toMatchObject([fields]);
+  });
+
   it('reads the file after Excel has saved it again', async () => {
     const text = Papa.unparse(parseExport(await exportSessions()), {
       delimiter: ';',
@@ -199,7 +239,7 @@ describe('import of an export', () => {
     ]);
   });
 
-  it('brings back a deleted reed and its sessions', async () => {
+  it('restores a deleted reed and its sessions', async () => {
     const database = await createJournal();
     const text = await exportText(database, 'sessions');
     await deleteReed(database, reed.id);

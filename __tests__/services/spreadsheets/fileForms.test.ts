@@ -23,6 +23,10 @@ const DECIMAL_COMMA_TEXT = joinTable(';').replaceAll('.', ',');
 const spellDates = (replacement: string) =>
   CLEAN_TEXT.replace(/2026-03-(\d\d)/g, replacement);
 
+beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-08T09:00Z'));
+});
+
 it.each([
   ['commas', CLEAN_TEXT],
   ['semicolons', joinTable(';')],
@@ -39,6 +43,10 @@ it.each([
   ['empty rows', `\n${joinTable(',', '\n\n,,,,\n  \n')}\n\n`],
   ['a title', `My reeds, spring 2026\n\n${joinTable('\t')}`],
   ['a known name above the header', `Name:,Ana\n${CLEAN_TEXT}`],
+  [
+    'labelled details above the header',
+    `Name:,Ana,Instrument:,Oboe\n${CLEAN_TEXT}`,
+  ],
   ['a code fence', ['```csv', CLEAN_TEXT, '```'].join('\n')],
   ['decimal commas', DECIMAL_COMMA_TEXT],
   ['decimal commas and a title', `Oboe, cor, d’amore\n${DECIMAL_COMMA_TEXT}`],
@@ -80,7 +88,7 @@ it.each([
   });
 });
 
-it('names the line of a quote that would swallow later rows', async () => {
+it('names the line of an unclosed quote', async () => {
   const text = buildSessionSheet('2026-03-02,"A,45,4', '2026-03-03,B,45,4');
 
   await expect(readSheet(buildPickedFile(text))).rejects.toMatchObject({

@@ -64,7 +64,7 @@ const reedHistory = fc.record({
   sessions: fc.array(
     fc.record({
       startedAt: timestamp,
-      durationSec: fc.nat(MAX_SESSION_MINUTES * 60),
+      durationSec: fc.nat(2 * MAX_SESSION_MINUTES * 60),
       rating: fc.option(fc.integer({ min: 1, max: 5 })),
       notes: text,
     }),

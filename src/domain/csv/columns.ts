@@ -11,12 +11,7 @@ import {
   timestampCell,
   type CellType,
 } from './cells/cellTypes';
-import {
-  adjustmentTypeCell,
-  instrumentTypeCell,
-  retireReasonCell,
-  statusCell,
-} from './cells/choiceCells';
+import { instrumentTypeCell, statusCell } from './cells/choiceCells';
 
 export const SHEET_KINDS = ['reeds', 'sessions', 'adjustments'] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
@@ -55,6 +50,9 @@ const REED_NAME_COLUMNS = {
       'Reed no',
       'Reed #',
       'Reed ID',
+      'Reed used',
+      'Number',
+      '#',
     ],
     cell: createTextCell(MAX_LABEL_LENGTH),
     isRequired: true,
@@ -72,10 +70,10 @@ const REED_MAKE_COLUMNS = {
     synonyms: ['Make', 'Maker', 'Manufacturer'],
     cell: nameCell,
   },
-  cut: { header: 'Cut', synonyms: ['Model'], cell: nameCell },
+  cut: { header: 'Cut', synonyms: ['Model', 'Reed type'], cell: nameCell },
   strength: { header: 'Strength', synonyms: ['Hardness'], cell: nameCell },
   reedInstrument: {
-    header: 'Reed type',
+    header: 'Reed instrument',
     synonyms: ['Instrument', 'Horn'],
     cell: instrumentTypeCell,
   },
@@ -146,7 +144,7 @@ export const REED_COLUMNS = {
   retireReason: {
     header: 'Reason retired',
     synonyms: ['Retire reason', 'Reason'],
-    cell: retireReasonCell,
+    cell: notes.cell,
   },
   reedNotes: notes,
   reedId,
@@ -157,7 +155,7 @@ const REED_HISTORY_COLUMNS = {
   reedInstrumentName: createInternalColumn('Reed instrument name', nameCell),
   openedOn: createInternalColumn('Reed opened', dateCell),
   retiredOn: createInternalColumn('Reed retired', retirementCell),
-  retireReason: createInternalColumn('Reed retired because', retireReasonCell),
+  retireReason: createInternalColumn('Reed retired because', notes.cell),
   reedNotes: createInternalColumn('Notes on the reed', notes.cell),
   reedId,
 } satisfies Columns;
@@ -174,7 +172,8 @@ export const SESSION_COLUMNS = {
       'Minutes played',
       'Time played',
       'Practice time',
-      'Length',
+      'Time spent',
+      'Session length',
       'Hours',
       'Hrs',
       'Seconds',
@@ -212,7 +211,7 @@ export const ADJUSTMENT_COLUMNS = {
   type: {
     header: 'Adjustment',
     synonyms: ['Adjustment type', 'Work', 'Work done', 'Action', 'Type'],
-    cell: adjustmentTypeCell,
+    cell: notes.cell,
   },
   notes,
   ...REED_MAKE_COLUMNS,

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import Papa from 'papaparse';
 
+import { ADJUSTMENT_LABELS, RETIRE_REASON_LABELS } from '../labels';
 import type { ReedRecord } from '../records';
 import { compareLabels } from '../text';
 
@@ -56,7 +57,7 @@ const toReedReference = (
     instruments.find(({ id }) => id === reed.instrumentId)?.name ?? null,
   openedOn: { localDate: reed.openedOn },
   retiredOn: reed.retiredOn,
-  retireReason: reed.retireReason,
+  retireReason: reed.retireReason && RETIRE_REASON_LABELS[reed.retireReason],
   reedNotes: reed.notes,
 });
 
@@ -106,7 +107,7 @@ const toAdjustmentRows = (journal: Journal): AdjustmentRow[] => {
     ...getReedReference(adjustment.reedId),
     ...toTimeValues(adjustment.adjustedAt, adjustment.localDate),
     id: adjustment.id,
-    type: adjustment.type,
+    type: ADJUSTMENT_LABELS[adjustment.type],
     notes: adjustment.notes,
   }));
 };

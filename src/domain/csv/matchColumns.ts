@@ -11,7 +11,7 @@ import { toWordKey } from './matchKeys';
 
 export type ColumnMatch = {
   kind: SheetKind;
-  /** The position in the sheet of each matched field. */
+  /** The column index of each matched field. */
   indexByField: Record<string, number>;
 };
 

@@ -35,7 +35,7 @@ const decodeText = (bytes: Uint8Array): string => {
 /**
  * Parses each line alone, because a title or decimal commas would mislead
  * papaparse's choice of delimiter. A line with two known names wins over an
- * earlier line with one, such as `Name:,Ana` above the table.
+ * earlier title such as `Reeds` or `Name:,Ana,Instrument:,Oboe`.
  */
 const findHeaderLine = (
   lines: string[],
@@ -45,12 +45,14 @@ const findHeaderLine = (
       line.slice(0, MAX_HEADER_LENGTH),
       { delimitersToGuess: [',', ';', '\t'] },
     );
-    const knownCount = data.flat().filter(isKnownHeader).length;
-    return { lineIndex, delimiter: meta.delimiter, knownCount };
+    const knownNames = data.flat().filter(isKnownHeader);
+    return { lineIndex, delimiter: meta.delimiter, knownNames };
   });
   const header =
-    candidates.find(({ knownCount }) => knownCount > 1) ??
-    candidates.find(({ knownCount }) => knownCount > 0);
+    candidates.find(
+      ({ knownNames }) =>
+        knownNames.filter(name => !name.trim().endsWith(':')).length > 1,
+    ) ?? candidates.find(({ knownNames }) => knownNames.length > 0);
   if (!header) {
     throw new FileRefusedError('noHeader');
   }

@@ -33,7 +33,7 @@ const isOnDateInAnyZone = (timestamp: Timestamp, date: LocalDate): boolean =>
  * noon, or earlier if it would otherwise end after `now`.
  */
 export const resolveStartTime = (
-  { date, ...values }: TimeValues,
+  { id, date, ...values }: TimeValues & { id: string | null },
   durationSec: number,
   now: Timestamp,
 ): Timestamp => {
@@ -45,7 +45,8 @@ export const resolveStartTime = (
     ? timestamp
     : toLocalTimestamp(date.localDate, timeOfDaySec ?? 0);
 
-  if (earliestStart > now) {
+  // An exported row, which has an `id`, can come from a clock that is ahead.
+  if (earliestStart > now && !id) {
     throw new RowError('The date is in the future.');
   }
   return isExact || timeOfDaySec !== undefined

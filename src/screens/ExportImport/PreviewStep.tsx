@@ -28,7 +28,7 @@ const GROUP_CAPTIONS: Record<RowGroup, { withRows: string; empty: string }> = {
   },
   invalidRows: {
     withRows:
-      'These will be left out. You can fix them and import the sheet again: nothing is added twice.',
+      'These will be left out. Go back to change a column, or fix the sheet and import it again: nothing is added twice.',
     empty: 'Every row could be read.',
   },
 };

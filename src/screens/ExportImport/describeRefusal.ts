@@ -20,9 +20,9 @@ export const describeRefusal = (
       };
     case 'notUtf8':
       return {
-        title: 'Save it as CSV UTF-8',
+        title: 'Save it as UTF-8',
         message:
-          'Names would be garbled in this file’s format. In Excel, choose Save As, then CSV UTF-8. In Numbers, export to CSV with Unicode (UTF-8). In Sheets, download as CSV.',
+          'Names would be garbled in this file’s format. In Excel, save as CSV UTF-8. In Numbers or Sheets, export or download as CSV.',
       };
     case 'noHeader':
       return {

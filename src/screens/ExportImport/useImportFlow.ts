@@ -32,7 +32,7 @@ type ImportState =
   | { step: 'preview'; source: MatchedSheet; plan: ImportPlan }
   | { step: 'done'; plan: ImportPlan };
 
-type ImportFlow = {
+type ImportFlowResult = {
   state: ImportState;
   /** Also stops a read in progress. */
   showMatch: (source: MatchedSheet) => void;
@@ -59,7 +59,7 @@ const openFile = async (file: PickedFile): Promise<ImportState> => {
   }
 };
 
-export const useImportFlow = (file: PickedFile): ImportFlow => {
+export const useImportFlow = (file: PickedFile): ImportFlowResult => {
   const { database } = useRuntime();
   const [state, setState] = useState<ImportState>({ step: 'opening' });
   const readControllerRef = useRef<AbortController>(null);
@@ -83,7 +83,7 @@ export const useImportFlow = (file: PickedFile): ImportFlow => {
     readControllerRef.current = new AbortController();
     const { signal } = readControllerRef.current;
 
-    // The timer lets the screen draw, and a tap on Cancel arrive.
+    // Yields to the event loop, for rendering and for a press on Cancel.
     const onProgress = async (progress: number): Promise<void> => {
       await waitUnlessAborted(0, signal);
       setState({ step: 'reading', source, progress });

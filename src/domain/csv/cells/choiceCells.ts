@@ -1,9 +1,4 @@
-import {
-  ADJUSTMENT_LABELS,
-  INSTRUMENT_LABELS,
-  REED_STATUS_LABELS,
-  RETIRE_REASON_LABELS,
-} from '../../labels';
+import { INSTRUMENT_LABELS, REED_STATUS_LABELS } from '../../labels';
 import { toWordKey } from '../matchKeys';
 
 import type { CellType } from './cellTypes';
@@ -12,22 +7,24 @@ type ChoiceCell<T> = Omit<CellType<T>, 'parse'> & {
   parse: (text: string) => T | null;
 };
 
-/** Parses text as the first value whose pattern matches its `toWordKey`. */
+/** Returns the first value whose pattern matches the `toWordKey` of `text`. */
+export const findChoice = <T extends string>(
+  text: string,
+  patterns: Record<T, RegExp>,
+): T | null => {
+  const key = toWordKey(text);
+  const values = Object.keys(patterns) as T[];
+  return values.find(value => patterns[value].test(key)) ?? null;
+};
+
 const createChoiceCell = <T extends string>(
   labels: Record<T, string>,
   patterns: Record<T, RegExp>,
-): ChoiceCell<T> => {
-  const values = Object.keys(patterns) as T[];
-  const names = values.map(value => labels[value].toLowerCase());
-  return {
-    parse: text => {
-      const key = toWordKey(text);
-      return values.find(value => patterns[value].test(key)) ?? null;
-    },
-    format: value => labels[value],
-    errorText: `isn’t one of: ${names.join(', ')}`,
-  };
-};
+): ChoiceCell<T> => ({
+  parse: text => findChoice(text, patterns),
+  format: value => labels[value],
+  errorText: `isn’t one of: ${Object.values(labels).join(', ').toLowerCase()}`,
+});
 
 export const instrumentTypeCell = createChoiceCell(INSTRUMENT_LABELS, {
   clarinet: /[ck]larinet/,
@@ -42,22 +39,8 @@ export const instrumentTypeCell = createChoiceCell(INSTRUMENT_LABELS, {
 
 export const statusCell = createChoiceCell(REED_STATUS_LABELS, {
   breaking_in: /^(break(ing)?in|new)$/,
-  active: /^(active|inuse|inrotation|playing|good|ready)$/,
-  retired: /^(retired|dead|discarded|binned|broken|wornout|inactive)$/,
-});
-
-export const retireReasonCell = createChoiceCell(RETIRE_REASON_LABELS, {
-  worn_out: /worn|dead/,
-  chipped: /chip|crack|split|broke/,
-  warped: /warp/,
-  never_good: /nevergood|dud/,
-  lost: /^lost$/,
-});
-
-export const adjustmentTypeCell = createChoiceCell(ADJUSTMENT_LABELS, {
-  sanding: /^sand/,
-  scraping: /scrap/,
-  clipping: /clip|trim/,
-  wire: /wire/,
-  other: /^other$/,
+  active:
+    /^(active|inuse|inrotation|playing|good|ready|concert|rehearsal|practice|backup|spare)$/,
+  retired:
+    /^(retired|dead|discarded|binned|broken|cracked|chipped|wornout|inactive)$/,
 });

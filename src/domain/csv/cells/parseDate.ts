@@ -13,8 +13,8 @@ export type DateTime = {
 
 type DateParts = [year: number, month: number, day: number];
 
-const MIN_YEAR = 1970;
-const MAX_YEAR = 2069;
+const MIN_YEAR = 1900;
+const MAX_TWO_DIGIT_YEAR = 2069;
 const MONTH_NAMES = [
   'january',
   'february',
@@ -35,6 +35,8 @@ const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?\W+([a-z]{3,})\W+(\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^([a-z]{3,})\W+(\d\d?)(?:st|nd|rd|th)?\W+(\d{4}|\d\d)$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
+/** The `EST` or `GMT+1` that Google Forms writes after a local time. */
+const ZONE_NAME_SUFFIX = / (?:gmt[+-][\d:]+|[a-z]{2,3}t)$/;
 const TIME_SUFFIX = /(?:t|,?\s|\sat\s)(\d\d?:\d\d.{0,14}?)(z|[+-]\d\d:?\d\d)?$/;
 const TIME_OF_DAY =
   /^(\d\d?)(?:[:.]([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?)?\s*(am|pm)?$/;
@@ -58,6 +60,7 @@ const splitDateTime = (
   const [date, time, offset] = text
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')
+    .replace(ZONE_NAME_SUFFIX, '')
     .split(TIME_SUFFIX);
   return {
     date,
@@ -68,7 +71,7 @@ const splitDateTime = (
 
 const parseYear = (text: string): number => {
   const year = Number(text.padStart(4, '20'));
-  return text.length === 2 && year > MAX_YEAR ? year - 100 : year;
+  return text.length === 2 && year > MAX_TWO_DIGIT_YEAR ? year - 100 : year;
 };
 
 const parseMonthName = (text: string): number =>
@@ -116,8 +119,7 @@ const parseDateParts = (text: string, order: DateOrder): DateParts | null => {
 
 const toValidDate = ([year, month, day]: DateParts): LocalDate | null => {
   const date = new Date(Date.UTC(year, month - 1, day));
-  const isValid =
-    year >= MIN_YEAR && year <= MAX_YEAR && date.getUTCMonth() === month - 1;
+  const isValid = year >= MIN_YEAR && date.getUTCMonth() === month - 1;
   return isValid ? date.toISOString().slice(0, 10) : null;
 };
 

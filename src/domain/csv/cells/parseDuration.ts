@@ -11,6 +11,7 @@ const WITH_UNITS = new RegExp(
   `^(?:${DECIMAL}h(?:ours?|rs?)?)?(?:${DECIMAL}(?:m(?:inutes?|ins?)?|'|$))?(?:${DECIMAL}s(?:econds?|ecs?)?)?\\.?$`,
   'i',
 );
+const GROUPED_THOUSANDS = /^\d\d?[.,]\d{3}$/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
 
 const toNumber = (text: string = '0'): number => Number(text.replace(',', '.'));
@@ -45,13 +46,17 @@ export const listClockUnits = (text: string): ClockUnit[] => {
 /**
  * Returns the seconds of `45`, `12,5`, `45 min`, `1 h 15`, `1:15` or `1:15:00`.
  * A plain number is in minutes, unless `header` names another unit.
+ * Only in seconds is `1,800` a whole number.
  */
 export const parseDuration = (
   text: string,
   { header, clockUnit }: { header: string; clockUnit: ClockUnit },
 ): number | null => {
   if (PLAIN_NUMBER.test(text)) {
-    return Math.round(toNumber(text) * getHeaderUnitSec(header));
+    const unitSec = getHeaderUnitSec(header);
+    return unitSec === 1 && GROUPED_THOUSANDS.test(text)
+      ? Number(text.replace(/[.,]/, ''))
+      : Math.round(toNumber(text) * unitSec);
   }
   const [, first, second, third] = CLOCK.exec(text) ?? [];
   if (first) {

@@ -3,6 +3,7 @@ import { ADJUSTMENT_COLUMNS } from '../columns';
 import { resolveStartTime } from '../timeValues';
 
 import type { Importer } from './classifyRows';
+import { ADJUSTMENT_CHOICES, parseDescription } from './parseDescription';
 import { resolveReed } from './resolveReed';
 
 const getIdentity = ({ reedId, localDate, type }: Adjustment): unknown[] => [
@@ -21,14 +22,19 @@ export const adjustmentImporter: Importer<
   buildRecord: (row, context) => {
     const { localDate } = row.date;
     const adjustedAt = resolveStartTime(row, 0, context.now);
+    const { value: type, notes } = parseDescription(
+      row.type,
+      row.notes,
+      ADJUSTMENT_CHOICES,
+    );
     const reed = resolveReed(row, localDate, context);
     const record = {
       ...context.createSyncFields(row.id),
       reedId: reed.id,
-      type: row.type ?? 'other',
+      type: type ?? 'other',
       adjustedAt,
       localDate,
-      notes: row.notes ?? '',
+      notes,
     };
     return { record, reedLabel: reed.label };
   },

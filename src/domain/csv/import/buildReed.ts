@@ -2,6 +2,7 @@ import type { LocalDate, ReedRecord } from '../../records';
 import type { ReedReference } from '../columns';
 
 import type { ImportContext } from './importContext';
+import { parseDescription, RETIRE_REASON_CHOICES } from './parseDescription';
 import { resolveInstrument } from './resolveEquipment';
 
 /** `firstUsedOn` is the default for `openedOn`. */
@@ -17,6 +18,11 @@ export const buildReed = (
   }
   const retiredOn =
     reference.retiredOn === true ? context.today : reference.retiredOn || null;
+  const { value: retireReason, notes } = parseDescription(
+    reference.retireReason,
+    reference.reedNotes,
+    RETIRE_REASON_CHOICES,
+  );
 
   return {
     ...context.createSyncFields(reference.reedId),
@@ -37,8 +43,8 @@ export const buildReed = (
     routineId: null,
     isBreakInSkipped: false,
     retiredOn,
-    retireReason: retiredOn ? reference.retireReason : null,
-    notes: reference.reedNotes ?? '',
+    retireReason: retiredOn ? retireReason : null,
+    notes,
     createdAt: context.now,
   };
 };

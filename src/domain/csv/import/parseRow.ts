@@ -9,8 +9,9 @@ import { getCellText, type SheetRow } from '../parseSheet';
 export type SheetLayout = SheetFormats &
   Pick<ColumnMatch, 'indexByField'> & { headers: string[] };
 
-const NO_VALUE = /^([-–—?]|n\/?a)$/i;
-const TOTAL_LABEL = /^(grand )?totals?:?$/i;
+/** What players type in a cell that has no value. */
+export const NO_VALUE = /^([-–—?]|n\/?a)$/i;
+const TOTAL_LABEL = /^((grand )?totals?|average):?$/i;
 
 const parseCell = (
   text: string,
@@ -43,7 +44,15 @@ export const createRowParser = <C extends Columns>(
     return { field, column, index, context: { ...formats, header } };
   });
 
+  // An exported reed can be labelled "Total", and has an id.
+  const isTotalsRow = (row: SheetRow): boolean =>
+    TOTAL_LABEL.test(getCellText(row, 0)) &&
+    !('reedId' in indexByField && getCellText(row, indexByField.reedId));
+
   return row => {
+    if (isTotalsRow(row)) {
+      throw new RowError('This is a row of totals.');
+    }
     if (row.cells.slice(headers.length).some(cell => cell.trim() !== '')) {
       throw new RowError(
         'This row has more cells than there are column names. Look for a stray comma.',
@@ -53,9 +62,6 @@ export const createRowParser = <C extends Columns>(
     for (const { field, column, index, context } of fields) {
       const text = index === undefined ? '' : getCellText(row, index);
       values[field] = parseCell(text, column, context);
-    }
-    if (!values.reedId && TOTAL_LABEL.test(getCellText(row, 0))) {
-      throw new RowError('This is a row of totals.');
     }
     return values as Row<C>;
   };

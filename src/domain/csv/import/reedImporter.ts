@@ -1,6 +1,7 @@
 import type { LocalDate, ReedRecord } from '../../records';
 import { getMakeKey } from '../../reedMake';
 import { REED_COLUMNS } from '../columns';
+import { RowError } from '../errors';
 import { toNameKey } from '../matchKeys';
 
 import { buildReed } from './buildReed';
@@ -14,6 +15,18 @@ const isOpenedAfterRetirement = (
   today: LocalDate,
 ): boolean => retiredOn !== null && openedOn > retiredOn && openedOn !== today;
 
+const validateDates = (
+  { openedOn, retiredOn }: ReedRecord,
+  today: LocalDate,
+): void => {
+  if (retiredOn && retiredOn < openedOn) {
+    throw new RowError('This reed is retired before it was opened.');
+  }
+  if ((retiredOn ?? openedOn) > today) {
+    throw new RowError('The date is in the future.');
+  }
+};
+
 export const reedImporter: Importer<typeof REED_COLUMNS, ReedRecord> = {
   columns: REED_COLUMNS,
   idField: 'reedId',
@@ -21,6 +34,10 @@ export const reedImporter: Importer<typeof REED_COLUMNS, ReedRecord> = {
   buildRecord: (row, context) => {
     const retiredOn = row.retiredOn || row.status === 'retired';
     const record = buildReed({ ...row, retiredOn }, context);
+    // An exported reed can come from a time zone or a clock that is ahead.
+    if (!row.reedId) {
+      validateDates(record, context.today);
+    }
     return { record, reedLabel: record.label };
   },
 

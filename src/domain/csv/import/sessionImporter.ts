@@ -1,6 +1,6 @@
-import type { Session } from '../../records';
-import { getDurationError, getEndTimeError } from '../../session';
-import { SESSION_COLUMNS } from '../columns';
+import type { Session, Timestamp } from '../../records';
+import { getTimingError } from '../../session';
+import { SESSION_COLUMNS, type SessionRow } from '../columns';
 import { RowError } from '../errors';
 import { resolveStartTime } from '../timeValues';
 
@@ -12,6 +12,27 @@ import {
   resolveMouthpiece,
 } from './resolveEquipment';
 import { resolveReed } from './resolveReed';
+
+/** The server stores `durationSec` as a 32-bit integer. */
+const MAX_STORED_DURATION_SEC = 2 ** 31 - 1;
+
+/**
+ * An exported session is exempt from the limits on a typed one: a timer can run
+ * for zero seconds or for days, and on a clock that is ahead.
+ */
+const validateTiming = (
+  { id, durationSec }: SessionRow,
+  startedAt: Timestamp,
+  now: Timestamp,
+): void => {
+  if (id && durationSec <= MAX_STORED_DURATION_SEC) {
+    return;
+  }
+  const message = getTimingError(startedAt, durationSec, now);
+  if (message) {
+    throw new RowError(message);
+  }
+};
 
 const getIdentity = ({
   reedId,
@@ -27,13 +48,7 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
     const { durationSec, instrumentName, mouthpieceName } = row;
     const { localDate } = row.date;
     const startedAt = resolveStartTime(row, durationSec, context.now);
-    const endedAt = startedAt + durationSec * 1000;
-    const timingError =
-      getDurationError(durationSec) ?? getEndTimeError(endedAt, context.now);
-    // A timer that was stopped at once exports a session of zero seconds.
-    if (timingError && !(row.id && durationSec === 0)) {
-      throw new RowError(timingError);
-    }
+    validateTiming(row, startedAt, context.now);
 
     const instrumentType =
       row.instrumentType ??
@@ -59,7 +74,7 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
         ? resolveMouthpiece(mouthpieceName, instrument.id, context).id
         : null,
       startedAt,
-      endedAt,
+      endedAt: startedAt + durationSec * 1000,
       durationSec,
       localDate,
       isBreakIn: false,
