@@ -8,6 +8,7 @@ import { useReedDetail } from '@hooks/useReedDetail';
 
 import { ReedDetailFooter } from './ReedDetailFooter';
 import { ReedDetailList } from './ReedDetailList';
+import { ReedDetailSkeleton } from './ReedDetailSkeleton';
 import { ReedHeaderActions } from './ReedHeaderActions';
 
 /** The scroll offset, in dp, past which the header takes over the label. */
@@ -29,7 +30,11 @@ export const ReedDetailScreen = ({
       footer={reed && <ReedDetailFooter reed={reed} />}
       onBack={navigation.goBack}
     >
-      <QueryContent query={query} errorTitle="This reed didn’t load">
+      <QueryContent
+        query={query}
+        skeleton={<ReedDetailSkeleton />}
+        errorTitle="This reed didn’t load"
+      >
         {detail =>
           detail ? (
             <ReedDetailList
