@@ -1,6 +1,3 @@
-export { setClock } from './clock';
-export { chooseOption } from './interactions';
-
 /** Session fields for one that started `elapsedSec` ago and still runs. */
 export const getRunningFields = (elapsedSec: number) => ({
   startedAt: Date.now() - elapsedSec * 1000,

@@ -4,10 +4,10 @@ import moment from 'moment';
 
 import { formatCount } from '@utils/formatNumber';
 
-import { getBreakInDayStatus } from './breakIn';
 import { addDays, toLocalDate } from './calendar';
 import type { LocalDate, Session, Timestamp } from './records';
 import type { Reed } from './reed';
+import { selectDueReeds } from './rotation';
 import { isSessionStale } from './session';
 
 /** Reminders are scheduled ahead because the app may not run on those days. */
@@ -27,9 +27,7 @@ export const getReminderTimestamp = (
 ): Timestamp => moment(`${date}T${reminderTime}`).valueOf();
 
 const describeDueReeds = (reeds: Reed[], date: LocalDate): string => {
-  const [firstReed, ...otherReeds] = reeds.filter(
-    ({ breakIn }) => breakIn && getBreakInDayStatus(breakIn, date) === 'due',
-  );
+  const [firstReed, ...otherReeds] = selectDueReeds(reeds, date);
   const otherCount = formatCount(otherReeds.length, 'other reed');
   return otherReeds.length === 0
     ? `${firstReed.label} is due today.`

@@ -12,8 +12,7 @@ import type { LocalDate, Session } from '@domain/records';
 import { formatDay, formatTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
 import { joinDetails } from '@utils/joinDetails';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { preventLineBreaks } from '@utils/preventLineBreaks';
 
 type SessionRowProps = {
   session: Session;
@@ -43,7 +42,7 @@ export const SessionRow = ({
       leading={<IconCircle icon={isBreakIn ? ListChecks : Music} />}
       title={joinDetails(
         reedLabel ?? formatDay(session.localDate, today),
-        formatDuration(session.durationSec).replaceAll(' ', NO_BREAK_SPACE),
+        preventLineBreaks(formatDuration(session.durationSec)),
       )}
       subtitle={details || formatTime(session.startedAt)}
       subtitleLineCount={2}

@@ -12,6 +12,7 @@ import { formatRoutineLength } from '@domain/routine';
 import { useDeleteRoutine } from '@hooks/useDeleteRoutine';
 import { formatCount } from '@utils/formatNumber';
 import { joinDetails } from '@utils/joinDetails';
+import { preventLineBreaks } from '@utils/preventLineBreaks';
 
 export const RoutineRow = ({
   routine,
@@ -37,7 +38,7 @@ export const RoutineRow = ({
         title={routine.name}
         subtitle={joinDetails(
           formatRoutineLength(routine.steps),
-          reedCount > 0 && formatCount(reedCount, 'reed'),
+          reedCount > 0 && preventLineBreaks(formatCount(reedCount, 'reed')),
         )}
         hasChevron
         onPress={() =>
