@@ -117,7 +117,7 @@ func FuzzParameter(f *testing.F) {
 		"GET /reports?cursor={}", "DELETE /reports/{}", "GET /blocks?cursor={}", "PUT /blocks/{}", "DELETE /blocks/{}",
 	}
 	for _, value := range []string{
-		"", "0", "-1", "9223372036854775807", "0x10", "\x00\xff", specialText, uuid.Nil.String(),
+		"", "0", "-1", "9223372036854775807", "0x10", "a/b", "\x00\xff", specialText, uuid.Nil.String(),
 	} {
 		f.Add(value)
 	}

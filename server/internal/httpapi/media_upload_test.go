@@ -121,7 +121,7 @@ func TestUploadWithTheSameIDDoesNotReplaceAnotherAccountsAudio(t *testing.T) {
 func TestRecordingIDMustBeAUUID(t *testing.T) {
 	player := startServer(t).CreatePlayer(t)
 
-	for _, id := range []string{"audio.m4a", "%2E%2E", "..%5Cfile", "%00"} {
+	for _, id := range []string{"audio.m4a", "%2E%2E", "..%2Ffile", "..%5Cfile", "%00"} {
 		player.Upload(object{"id": id}, strings.NewReader("audio")).RequireError(http.StatusBadRequest, "invalid_request")
 		player.Download(object{"id": id}).RequireError(http.StatusBadRequest, "invalid_request")
 	}

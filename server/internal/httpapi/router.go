@@ -44,6 +44,7 @@ func init() {
 func NewRouter(handlers *Handlers, trustedProxies []string, logger *slog.Logger) (*gin.Engine, error) {
 	router := gin.New()
 	router.RedirectTrailingSlash = false
+	router.UseEscapedPath = true // %2F in an id is part of the id, not a separator.
 	router.HandleMethodNotAllowed = true
 	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
