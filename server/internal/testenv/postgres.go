@@ -7,6 +7,7 @@ import (
 	"context"
 	"crypto/rand"
 	"errors"
+	"flag"
 	"fmt"
 	"net/url"
 	"os"
@@ -24,11 +25,15 @@ const defaultDatabaseURL = "postgres:///postgres"
 // each test gets a schema in it instead of a database of its own.
 var databaseName = generateName()
 
-// schemaSlots keeps parallel tests within PostgreSQL's default of 100 connections.
-var schemaSlots = make(chan struct{}, 6)
+// parallelTestCount replaces the default of -parallel, the number of CPUs. The tests mostly wait, so
+// a small machine can run more, and a large one must stay within PostgreSQL's 100 connections.
+const parallelTestCount = "8"
 
 // RunWithDatabase creates a database, runs the tests, drops it and returns the exit code.
 func RunWithDatabase(m *testing.M) int {
+	if err := flag.Set("test.parallel", parallelTestCount); err != nil {
+		panic(err)
+	}
 	err := executeStatement("postgres", "CREATE DATABASE "+databaseName+" TEMPLATE template0 ENCODING 'UTF8'")
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "The tests need PostgreSQL. Start it, or set DATABASE_URL to a role with CREATEDB:", err)
@@ -46,9 +51,6 @@ func RunWithDatabase(m *testing.M) int {
 // must call RunWithDatabase.
 func CreateSchema(t testing.TB) string {
 	t.Helper()
-	schemaSlots <- struct{}{}
-	t.Cleanup(func() { <-schemaSlots })
-
 	schemaName := generateName()
 	require.NoError(t, executeStatement(databaseName, "CREATE SCHEMA "+schemaName))
 	address, err := buildDatabaseURL(databaseName)
