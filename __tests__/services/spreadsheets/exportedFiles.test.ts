@@ -200,19 +200,25 @@ describe('import of an export', () => {
     ]);
   });
 
-  it('adds a row that was copied, id included, and given a new date', async () => {
-    const text = await exportSessions();
-    const copiedRow = text.split('\r\n')[1].replace('2024-03-14', '2024-03-20');
+  it.each([
+    ['above', 1],
+    ['below', 2],
+  ])(
+    'adds a row that was copied %s, id included, and given a new date',
+    async (_side, lineIndex) => {
+      const lines = (await exportSessions()).split('\r\n');
+      lines.splice(lineIndex, 0, lines[1].replace('2024-03-14', '2024-03-15'));
 
-    const { records } = await importText(
-      await createJournal(),
-      text + copiedRow,
-    );
+      const { records } = await importText(
+        await createJournal(),
+        lines.join('\n'),
+      );
 
-    expect(records.sessions).toMatchObject([
-      { reedId: reed.id, startedAt: Date.parse('2024-03-20T18:30:05Z') },
-    ]);
-  });
+      expect(records.sessions).toMatchObject([
+        { reedId: reed.id, startedAt: Date.parse('2024-03-15T18:30:05Z') },
+      ]);
+    },
+  );
 
   it('keeps an edit made since the export', async () => {
     const database = await createJournal();

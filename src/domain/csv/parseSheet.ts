@@ -109,6 +109,11 @@ export const parseSheet = (bytes: Uint8Array): Sheet => {
   };
 };
 
-/** The text of a cell as the journal stores it; blank past the end of `row`. */
-export const getCellText = (row: SheetRow, index: number): string =>
-  unescapeFormula(sanitizeText(row.cells[index] ?? '').trim());
+/** The text of a cell as the journal stores it; blank if `row` has no such cell. */
+export const getCellText = (
+  row: SheetRow,
+  index: number | undefined,
+): string =>
+  index === undefined
+    ? ''
+    : unescapeFormula(sanitizeText(row.cells[index] ?? '').trim());

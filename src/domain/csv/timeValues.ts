@@ -28,16 +28,16 @@ const isOnDateInAnyZone = (timestamp: Timestamp, date: LocalDate): boolean =>
   MAX_DISTANCE_FROM_NOON_MS;
 
 /**
- * Returns when a row that lasts `durationSec` started. An exported timestamp
- * wins unless the player has changed the date. A row without a time starts at
- * noon, or earlier if it would otherwise end after `now`.
+ * Returns when a row that lasts `durationSec` started. The timestamp of an
+ * exported row wins unless the player has changed the date. A row without a
+ * time starts at noon, or earlier if it would otherwise end after `now`.
  */
 export const resolveStartTime = (
   { id, date, ...values }: TimeValues & { id: string | null },
   durationSec: number,
   now: Timestamp,
 ): Timestamp => {
-  const timestamp = values.timestamp ?? date.timestamp;
+  const timestamp = (id ? values.timestamp : null) ?? date.timestamp;
   const timeOfDaySec = values.timeOfDaySec ?? date.timeOfDaySec;
   const isExact =
     timestamp !== undefined && isOnDateInAnyZone(timestamp, date.localDate);

@@ -1,9 +1,10 @@
+import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 
 import type { SyncedRecord } from '../../records';
 import type { Columns, Row } from '../columns';
 import { RowError } from '../errors';
-import type { SheetRow } from '../parseSheet';
+import { getCellText, type SheetRow } from '../parseSheet';
 
 import { findDuplicates, type DuplicateRule } from './findDuplicates';
 import type { ImportContext } from './importContext';
@@ -59,6 +60,9 @@ const buildRows = async <C extends Columns, R>(
   const validRows: ValidRow<R>[] = [];
   const invalidRows: InvalidRow[] = [];
   const sheetIds = new Set<unknown>();
+  const getIdText = (row: SheetRow): string =>
+    getCellText(row, layout.indexByField[idField]).toLowerCase();
+  const rowCountsById = countBy(rows, getIdText);
 
   for (const [index, row] of rows.entries()) {
     if (index % ROWS_PER_PROGRESS_REPORT === 0) {
@@ -67,7 +71,8 @@ const buildRows = async <C extends Columns, R>(
     try {
       const values = parseRow(row);
       // A row that was copied to log a new entry repeats the original's id.
-      const id = sheetIds.has(values[idField]) ? null : values[idField];
+      // Either can come first, so both are compared by content.
+      const id = rowCountsById[getIdText(row)] > 1 ? null : values[idField];
       const result = buildRecord({ ...values, [idField]: id }, context);
       validRows.push({ lineNumber: row.lineNumber, ...result });
       sheetIds.add(id);

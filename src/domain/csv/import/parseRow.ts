@@ -47,7 +47,7 @@ export const createRowParser = <C extends Columns>(
   // An exported reed can be labelled "Total", and has an id.
   const isTotalsRow = (row: SheetRow): boolean =>
     TOTAL_LABEL.test(getCellText(row, 0)) &&
-    !('reedId' in indexByField && getCellText(row, indexByField.reedId));
+    !getCellText(row, indexByField.reedId);
 
   return row => {
     if (isTotalsRow(row)) {
@@ -60,8 +60,7 @@ export const createRowParser = <C extends Columns>(
     }
     const values: Record<string, unknown> = {};
     for (const { field, column, index, context } of fields) {
-      const text = index === undefined ? '' : getCellText(row, index);
-      values[field] = parseCell(text, column, context);
+      values[field] = parseCell(getCellText(row, index), column, context);
     }
     return values as Row<C>;
   };
