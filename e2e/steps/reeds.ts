@@ -8,7 +8,7 @@ export const getReedRow = (page: Page, label: string) =>
   });
 
 /** Chooses an existing routine in the Reed Editor. */
-export const chooseRoutine = async (page: Page, routineName: string) => {
+const chooseRoutine = async (page: Page, routineName: string) => {
   await page.getByRole('button', { name: 'Break-in routine:' }).click();
   await page.getByRole('radio', { name: routineName }).click();
 };

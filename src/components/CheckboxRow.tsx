@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { Theme } from '@/theme/theme';
 import { Icon } from '@components/Icon';
 import { ListRow, type ListRowProps } from '@components/ListRow';
-import type { ToggleProps } from '@components/Switch';
+import type { ToggleProps } from '@components/option';
 import { useThemedStyles } from '@hooks/useTheme';
 
 type CheckboxRowProps = ToggleProps &

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow, type ListRowProps } from '@components/ListRow';
-import type { ToggleProps } from '@components/Switch';
+import type { ToggleProps } from '@components/option';
 import { SwitchIndicator } from '@components/SwitchIndicator';
 
 type SwitchRowProps = ToggleProps &

@@ -13,3 +13,10 @@ export type ChoiceProps<T extends OptionValue> = {
   value: T | null;
   onChange: (value: T) => void;
 };
+
+/** The props that every on-or-off control shares. */
+export type ToggleProps = {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};

@@ -25,7 +25,7 @@ export class SyncedModel extends Model {
   @field('is_deleted') deleted!: boolean;
 }
 
-export class ReedChildModel extends SyncedModel {
+class ReedChildModel extends SyncedModel {
   static associations: Associations = {
     reeds: { type: 'belongs_to', key: 'reed_id' },
   };

@@ -7,7 +7,7 @@ import { findRecord } from './queries';
 import { buildRecord, saveRecords } from './writes';
 
 /** Every device uses this id, so that an account has one settings record. */
-export const SETTINGS_ID = 'settings';
+const SETTINGS_ID = 'settings';
 
 export const fetchSettings = async (database: Database): Promise<Settings> =>
   (await findRecord(database, 'settings', SETTINGS_ID)) ?? DEFAULT_SETTINGS;

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import mean from 'lodash/mean';
 
-export const SILENCE_DB = -120;
+const SILENCE_DB = -120;
 
 // Gating as in ITU-R BS.1770, so that rests do not lower the loudness.
 const ABSOLUTE_GATE_DB = -70;

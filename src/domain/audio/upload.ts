@@ -1,6 +1,6 @@
 import type { Timestamp } from '../records';
 
-export const MAX_UPLOAD_RETRIES = 5;
+const MAX_UPLOAD_RETRIES = 5;
 const FIRST_RETRY_DELAY_MS = 10_000;
 const BACKOFF_FACTOR = 3;
 

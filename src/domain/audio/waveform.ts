@@ -4,7 +4,7 @@ import times from 'lodash/times';
 
 import { toDecibels } from './loudness';
 
-export const MAX_WAVEFORM_LENGTH = 128;
+const MAX_WAVEFORM_LENGTH = 128;
 export const MAX_LEVEL = 100;
 
 const METER_FLOOR_DB = -60;

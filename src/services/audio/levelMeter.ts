@@ -5,7 +5,7 @@ import { buildWaveform, toMeterLevel } from '@domain/audio/waveform';
 import type { Recording } from '@domain/records';
 import type { Unsubscribe } from '@services/types';
 
-export const METER_LEVEL_COUNT = 56;
+const METER_LEVEL_COUNT = 56;
 
 export type Measurements = Pick<
   Recording,
