@@ -19,6 +19,8 @@ export type TextFieldProps = FieldProps &
     characterLimit?: number;
     /** A unit, such as "min", at the end of a single-line field. */
     suffix?: string;
+    /** Marks the field when its error is shown elsewhere. */
+    isInvalid?: boolean;
     ref?: Ref<TextInput>;
   };
 
@@ -29,6 +31,7 @@ export const TextField = ({
   style,
   characterLimit,
   suffix,
+  isInvalid = Boolean(error),
   onFocus,
   onBlur,
   ...inputProps
@@ -47,7 +50,7 @@ export const TextField = ({
           inputStyles.box,
           multiline && styles.multilineBox,
           isFocused && inputStyles.focused,
-          Boolean(error) && inputStyles.invalid,
+          isInvalid && inputStyles.invalid,
         ]}
       >
         <TextInput

@@ -36,6 +36,7 @@ export const DurationField = ({
             placeholder="0"
             inputMode="numeric"
             selectTextOnFocus
+            isInvalid={Boolean(error)}
             value={value[name]}
             onChangeText={text => onChange({ ...value, [name]: text })}
             style={styles.part}
