@@ -108,6 +108,17 @@ describe('figures and tabs', () => {
     expect(screen.getByText('Golden cane')).toBeVisible();
   });
 
+  it('edits the notes without leaving the reed', async () => {
+    await renderDetail();
+    await chooseOption('Notes');
+
+    await pressButton('Edit notes');
+    await fillField('Notes', 'Darker now');
+    await pressButton('Save notes');
+
+    expect(await screen.findByText('Darker now')).toBeVisible();
+  });
+
   it('leads back to Reeds when another device deletes the reed', async () => {
     const { database } = await renderDetail();
     await screen.findByRole('heading', { name: reed.label });

@@ -47,6 +47,8 @@ const baseSchema = z.object({
   notes: createTextSchema(MAX_NOTES_LENGTH),
 });
 
+export const reedNotesSchema = baseSchema.pick({ notes: true });
+
 export type ReedFormValues = z.infer<typeof baseSchema> & {
   mode: 'single' | 'batch';
 };
