@@ -67,6 +67,7 @@ func TestLongOrBlankPostIsRefusedWithItsCause(t *testing.T) {
 		{author.SendThread("Title", strings.Repeat("a", 4001)), "body.*4000"},
 		{author.SendReply(thread.ID, strings.Repeat("a", 4001)), "body.*4000"},
 		{author.SendThread(" \u00A0", "Body"), "title.*blank"},
+		{author.SendThread("\u3164\u2800", "Body"), "title.*blank"},
 		{author.SendThread("Title", "\n\t"), "body.*blank"},
 		{author.SendReply(thread.ID, "\u200B\x00"), "body.*blank"},
 	} {

@@ -9,6 +9,12 @@ import (
 	"reedwell/server/internal/apperror"
 )
 
+const brailleBlank = '\u2800'
+
+var invisibleRanges = []*unicode.RangeTable{
+	unicode.White_Space, unicode.Cc, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point,
+}
+
 // TrimRequired returns value without surrounding white space. If value has no visible character,
 // it returns apperror.ErrInvalid naming field.
 func TrimRequired(field, value string) (string, error) {
@@ -19,6 +25,5 @@ func TrimRequired(field, value string) (string, error) {
 }
 
 func isVisible(character rune) bool {
-	return character != unicode.ReplacementChar &&
-		!unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf, unicode.Variation_Selector)
+	return character != unicode.ReplacementChar && character != brailleBlank && !unicode.In(character, invisibleRanges...)
 }
