@@ -1,4 +1,7 @@
 -- +goose Up
+-- Unlike the unaccent extension, this is immutable, as a generated column requires.
+CREATE FUNCTION remove_accents(value text) RETURNS text IMMUTABLE PARALLEL SAFE
+    RETURN regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g');
 
 -- A thread has the id of its first post, which holds its title, author and visibility. The other
 -- columns summarise its visible posts, so that a page of threads reads no replies.
@@ -23,7 +26,7 @@ CREATE TABLE posts (
     deleted       boolean NOT NULL,
     created_at    timestamptz NOT NULL,
     search_vector tsvector
-        GENERATED ALWAYS AS (to_tsvector('english', coalesce(title, '') || ' ' || body)) STORED
+        GENERATED ALWAYS AS (to_tsvector('english', remove_accents(coalesce(title, '') || ' ' || body))) STORED
 );
 CREATE INDEX ON posts (thread_id, sequence);
 CREATE INDEX ON posts (thread_id, author_id);

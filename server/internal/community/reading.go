@@ -48,7 +48,7 @@ func (s *Service) ListThreads(
 	if searchText = sanitizeSearchText(searchText); searchText != "" {
 		matches := db.Table("posts").Select("posts.thread_id").
 			Scopes(whereVisibleTo(viewer)).
-			Where("posts.search_vector @@ plainto_tsquery('english', ?)", searchText)
+			Where("posts.search_vector @@ plainto_tsquery('english', remove_accents(?))", searchText)
 		query = query.Where("threads.id IN (?)", matches)
 	}
 	return findPage(query, latestActivityFirst, request)

@@ -167,3 +167,13 @@ func TestPageTakesAFixedNumberOfQueriesWhateverItsSize(t *testing.T) {
 		}
 	}
 }
+
+func TestSearchIgnoresAccents(t *testing.T) {
+	author := startServer(t).CreateAuthor(t, "Marta")
+	author.CreateThread("Légère strengths", "Do they match cane?")
+	author.CreateThread("Legere in the cold", "Mine feels harder.")
+
+	for _, searchText := range []string{"legere", "Légère"} {
+		assert.Len(t, author.ListTitles("query="+url.QueryEscape(searchText)), 2, "%q", searchText)
+	}
+}
