@@ -96,6 +96,10 @@ class SessionModel extends ReedChildModel implements RecordFields<Session> {
 
 class RecordingModel extends ReedChildModel implements RecordFields<Recording> {
   static table = 'recordings';
+  static associations: Associations = {
+    ...ReedChildModel.associations,
+    sessions: { type: 'belongs_to', key: 'session_id' },
+  };
 
   @field('session_id') sessionId!: string;
   @field('recorded_at') recordedAt!: number;

@@ -97,8 +97,13 @@ export const fetchExistingIds = (
 ): Promise<string[]> =>
   fetchVisibleIds(database, Q.where('id', Q.oneOf(recordingIds)));
 
+/** Omits recordings of a deleted session, whose audio the server refuses. */
 export const fetchPendingIds = (database: Database): Promise<string[]> =>
-  fetchVisibleIds(database, Q.where('remote_path', null));
+  fetchVisibleIds(
+    database,
+    Q.where('remote_path', null),
+    Q.on('sessions', 'is_deleted', false),
+  );
 
 /** The server accepts audio only for a record that it already has. */
 export const fetchUploadableIds = (database: Database): Promise<string[]> =>

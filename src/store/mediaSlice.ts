@@ -12,7 +12,7 @@ import { hasUploadFailed, type UploadFailures } from '@domain/audio/upload';
 type MediaState = {
   /** The recordings whose file is on this device. */
   localIds: string[];
-  /** The recordings without a `remotePath`. */
+  /** The recordings without a `remotePath` whose session exists. */
   pendingIds: string[];
   /** Uploaded, while no pull has brought their `remotePath` yet. */
   uploadedIds: string[];

@@ -23,6 +23,7 @@ export const selectUploadState = (
   getUploadState({
     isUploaded: remotePath !== null || state.media.uploadedIds.includes(id),
     isLocal: state.media.localIds.includes(id),
+    isPending: state.media.pendingIds.includes(id),
     isUploading: state.media.uploadingId === id,
     failure: state.media.uploadFailures[id],
     blocker: selectUploadBlocker(state),

@@ -29,11 +29,13 @@ test.each([
   ['onOtherDevice', { isLocal: false, blocker: 'offline' }],
   ['offline', { blocker: 'offline' }],
   ['failed', { failure: FINAL_FAILURE, blocker: 'offline' }],
+  ['localOnly', { isPending: false, blocker: 'offline' }],
   ['quotaExceeded', { failure: { ...FINAL_FAILURE, isQuotaExceeded: true } }],
 ] as const)('the state is %s for %j', (expected, overrides) => {
   const state = getUploadState({
     isUploaded: false,
     isLocal: true,
+    isPending: true,
     isUploading: false,
     failure: undefined,
     blocker: null,

@@ -1,4 +1,5 @@
 import { findRecord } from '@database/queries';
+import { updateRecord } from '@database/writes';
 import type { UploadState } from '@domain/audio/upload';
 import { selectWaitingRecordingCount } from '@store/mediaSlice';
 import { preferencesChanged } from '@store/preferencesSlice';
@@ -79,6 +80,20 @@ test('a recording made before sign-in is uploaded once its record is synced', as
 
   expect(await waitForRemotePath(device)).toBe(`/media/${recording.id}`);
   expect(uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('a recording whose session is deleted is not uploaded', async () => {
+  const { device, uploadFile } = await createUploader();
+  // Without a sync, the server cannot delete the recording too.
+  await device.sync.runExclusively(async () => {
+    await updateRecord(device.database, 'sessions', recording.sessionId, {
+      deleted: true,
+    });
+    await addLocalFile(device, recording);
+    await device.audio.retryUpload(recording.id);
+  });
+
+  expect(uploadFile).not.toHaveBeenCalled();
 });
 
 test('an expired access token costs no attempt', async () => {
@@ -198,5 +213,20 @@ test('an upload that a kill cut off runs again at launch', async () => {
 
   expect(await waitForRemotePath(relaunchedDevice)).toBe(
     `/media/${recording.id}`,
+  );
+});
+
+test('a recording whose session is deleted does not show as waiting', async () => {
+  const { device } = await createUploader();
+  setConnected(device, false);
+  await addLocalFile(device, recording);
+
+  await updateRecord(device.database, 'sessions', recording.sessionId, {
+    deleted: true,
+  });
+
+  await waitForState(device, state => selectWaitingRecordingCount(state) === 0);
+  expect(selectUploadState(device.store.getState(), recording)).toBe(
+    'localOnly',
   );
 });

@@ -32,6 +32,7 @@ const UPLOAD_STATE_ICONS: Record<UploadState, LucideIcon> = {
   signedOut: CloudOff,
   failed: CloudAlert,
   quotaExceeded: CloudAlert,
+  localOnly: CloudOff,
   onOtherDevice: Smartphone,
 };
 

@@ -30,6 +30,7 @@ export const UPLOAD_STATE_LABELS: Record<UploadState, string> = {
   signedOut: 'Only on this phone',
   failed: 'Backup failed',
   quotaExceeded: 'Audio backup is full',
+  localOnly: 'Only on this phone',
   onOtherDevice: 'Still on your other phone',
 };
 

@@ -62,11 +62,14 @@ export type UploadState =
   | 'uploaded'
   | 'failed'
   | 'quotaExceeded'
+  | 'localOnly'
   | 'onOtherDevice';
 
 export const getUploadState = (upload: {
   isUploaded: boolean;
   isLocal: boolean;
+  /** False for a recording whose session is deleted. */
+  isPending: boolean;
   isUploading: boolean;
   failure: UploadFailure | undefined;
   blocker: UploadBlocker | null;
@@ -76,6 +79,9 @@ export const getUploadState = (upload: {
   }
   if (!upload.isLocal) {
     return 'onOtherDevice';
+  }
+  if (!upload.isPending) {
+    return 'localOnly';
   }
   if (hasUploadFailed(upload.failure)) {
     return upload.failure?.isQuotaExceeded ? 'quotaExceeded' : 'failed';

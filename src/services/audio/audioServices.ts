@@ -72,7 +72,7 @@ export const startAudioServices = async (
   subscription.add(
     await mirrorQuery(
       core,
-      RECORDING_TABLES,
+      [...RECORDING_TABLES, 'sessions'],
       fetchPendingIds,
       pendingIdsLoaded,
     ),
