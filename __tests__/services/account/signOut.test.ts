@@ -1,5 +1,6 @@
 import { hasAnyRecord } from '@database/allRecords';
 import { startSession } from '@database/runningSession';
+import { storeDraft } from '@services/audio/draftStorage';
 
 import { createApiClient } from '../../../dev/apiClient';
 import {
@@ -149,6 +150,15 @@ describe('signing out with something not backed up', () => {
     await addLocalFile(device, recording);
 
     expect(await device.account.signOut()).toMatchObject({
+      pending: { changeCount: 0, recordingCount: 1 },
+    });
+  });
+
+  it('counts a recording that is not saved yet', async () => {
+    await storeDraft(device.services.keyValueStorage, recording);
+
+    expect(await device.account.signOut()).toMatchObject({
+      status: 'notBackedUp',
       pending: { changeCount: 0, recordingCount: 1 },
     });
   });

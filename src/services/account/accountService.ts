@@ -7,6 +7,7 @@ import { fetchPendingBackup } from '@database/unsyncedRecords';
 import { isFullyBackedUp, type PendingBackup } from '@domain/backup';
 import { logError } from '@utils/logError';
 
+import { loadDrafts } from '../audio/draftStorage';
 import type { CoreRuntime } from '../runtime';
 import type { SyncService } from '../sync/syncService';
 
@@ -57,11 +58,18 @@ export const createAccountService = (
   { services, database, store }: CoreRuntime,
   { api, authApi, auth, ownership, sync }: Dependencies,
 ): AccountService => {
-  const loadPendingBackup = async (): Promise<PendingBackup> =>
-    fetchPendingBackup(
+  const loadPendingBackup = async (): Promise<PendingBackup> => {
+    const pending = await fetchPendingBackup(
       database,
       await services.audio.mediaFiles.listRecordingIds(),
     );
+    // A draft has audio but no record yet.
+    const drafts = await loadDrafts(services.keyValueStorage);
+    return {
+      ...pending,
+      recordingCount: pending.recordingCount + drafts.length,
+    };
+  };
 
   const destroyRecords = (): Promise<void> =>
     database.write(() => destroyAllRecords(database));
