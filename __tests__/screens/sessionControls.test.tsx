@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fetchRecords } from '@database/queries';
 import { findRunningSession } from '@database/runningSession';
@@ -99,6 +99,16 @@ describe('the bar above the tabs', () => {
     await openReedsDuringSession(STALE_SEC);
 
     expect(await screen.findByLabelText(/^Fix end time/)).toBeOnTheScreen();
+  });
+
+  it('says that the microphone is recording', async () => {
+    const { audio } = await openReedsDuringSession();
+
+    await act(() => audio.startRecording());
+
+    expect(
+      await screen.findByRole('button', { name: /Box A #1, recording$/ }),
+    ).toHaveTextContent(/Recording/);
   });
 
   it('opens Wrap-up on Stop', async () => {

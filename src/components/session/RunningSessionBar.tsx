@@ -15,6 +15,7 @@ import { useRecord } from '@hooks/useRecord';
 import { useSessionClock } from '@hooks/useSessionClock';
 import { useStopSession } from '@hooks/useStopSession';
 import { useThemedStyles } from '@hooks/useTheme';
+import { selectIsRecording } from '@store/recordingSlice';
 
 import { ElapsedTime } from './ElapsedTime';
 
@@ -25,12 +26,13 @@ const BarContent = ({ reed, startedAt }: BarContentProps): ReactElement => {
   const navigation = useNavigation();
   const stopSession = useStopSession();
   const isStale = useSessionClock(startedAt, isSessionStale);
+  const isRecording = useAppSelector(selectIsRecording);
 
   return (
     <View style={styles.container}>
       <View style={styles.bar}>
         <PressableOpacity
-          aria-label={`${isStale ? 'Fix end time of' : 'Open'} the running session on ${reed.label}`}
+          aria-label={`${isStale ? 'Fix end time of' : 'Open'} the running session on ${reed.label}${isRecording ? ', recording' : ''}`}
           onPress={() => navigation.navigate('Session')}
           style={styles.summary}
         >
@@ -39,6 +41,11 @@ const BarContent = ({ reed, startedAt }: BarContentProps): ReactElement => {
             <Typography variant="rowTitle" numberOfLines={1}>
               {reed.label}
             </Typography>
+            {isRecording && (
+              <Typography variant="label" color="danger" numberOfLines={1}>
+                Recording
+              </Typography>
+            )}
             {isStale && (
               <Typography variant="label" color="accent" numberOfLines={1}>
                 Fix end time
