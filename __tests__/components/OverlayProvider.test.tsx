@@ -104,6 +104,18 @@ describe('useToast', () => {
     );
   });
 
+  it('lies between the header buttons and passes touches through', async () => {
+    renderComponent(<SaveButton />);
+
+    await pressButton('Save');
+
+    expect(screen.getByTestId('toast')).toHaveStyle({
+      left: 64,
+      right: 64,
+      pointerEvents: 'none',
+    });
+  });
+
   it('hides the message after its timeout and exit animation', () => {
     renderComponent(<SaveButton />);
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Animated, StyleSheet, AccessibilityInfo } from 'react-native';
+import { Animated, StyleSheet, AccessibilityInfo, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +19,7 @@ const TOAST_DURATION_MS = 3500;
 
 type ToastProviderProps = { children: ReactNode };
 
-/** Shows toasts under the header, clear of the keyboard and bottom actions. */
+/** Shows toasts over the header's title, clear of the content and the keyboard. */
 export const ToastProvider = ({
   children,
 }: ToastProviderProps): ReactElement => {
@@ -54,19 +54,22 @@ export const ToastProvider = ({
       {children}
       {isPresent && (
         <Animated.View
+          testID="toast"
           style={[
-            styles.toast,
+            styles.container,
             { top: insets.top, opacity: progress, transform: [{ translateY }] },
           ]}
         >
-          <Typography
-            role="status"
-            variant="buttonCompact"
-            color="background"
-            align="center"
-          >
-            {toast.message}
-          </Typography>
+          <View style={styles.toast}>
+            <Typography
+              role="status"
+              variant="buttonCompact"
+              color="background"
+              align="center"
+            >
+              {toast.message}
+            </Typography>
+          </View>
         </Animated.View>
       )}
     </ToastContext>
@@ -75,16 +78,22 @@ export const ToastProvider = ({
 
 const createStyles = ({ colors, radius, shadows, sizes, spacing }: Theme) =>
   StyleSheet.create({
-    toast: {
+    container: {
       position: 'absolute',
-      alignSelf: 'center',
-      maxWidth: '90%',
-      marginTop: sizes.header,
-      paddingHorizontal: spacing.screen,
-      paddingVertical: spacing.md,
+      left: spacing.lg + sizes.touchTarget,
+      right: spacing.lg + sizes.touchTarget,
+      minHeight: sizes.header,
+      alignItems: 'center',
+      justifyContent: 'center',
+      pointerEvents: 'none',
+    },
+    toast: {
+      justifyContent: 'center',
+      minHeight: sizes.compactControl,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
       borderRadius: radius.sheet,
       backgroundColor: colors.text,
       boxShadow: shadows.floating,
-      pointerEvents: 'none',
     },
   });
