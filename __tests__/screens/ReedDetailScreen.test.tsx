@@ -18,6 +18,7 @@ import {
   buildSession,
 } from '../support/records';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { getRunningFields } from '../support/sessions';
 
 const HOUR_SEC = 3600;
 const reed = buildReedRecord({ notes: 'Golden cane' });
@@ -333,5 +334,28 @@ describe('adjustments', () => {
 
     await screen.findByRole('button', { name: 'Start Session' });
     expect(await countRecords(database, 'adjustments')).toBe(0);
+  });
+});
+
+describe('during a session on the reed', () => {
+  const buildRunningSession = () =>
+    buildSession({ reedId, ...getRunningFields(600) });
+
+  it('does not offer Retire', async () => {
+    await renderDetail({ sessions: [buildRunningSession()] });
+    await screen.findByRole('button', { name: 'Open Session' });
+
+    expect(screen.queryByRole('button', { name: 'Retire' })).toBeNull();
+  });
+
+  it('offers Open Session although the reed is retired', async () => {
+    await renderDetail({
+      reeds: [{ ...reed, retiredOn: '2027-01-08' }],
+      sessions: [buildRunningSession()],
+    });
+
+    expect(
+      await screen.findByRole('button', { name: 'Open Session' }),
+    ).toBeVisible();
   });
 });

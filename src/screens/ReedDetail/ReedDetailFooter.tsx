@@ -28,7 +28,7 @@ export const ReedDetailFooter = ({
 
   return (
     <View>
-      {reed.status === 'retired' ? (
+      {reed.status === 'retired' && !isRunning ? (
         <Button
           variant="secondary"
           icon={ArchiveRestore}
@@ -37,11 +37,13 @@ export const ReedDetailFooter = ({
         />
       ) : (
         <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label="Retire"
-            onPress={() => setIsRetireSheetOpen(true)}
-          />
+          {!isRunning && (
+            <Button
+              variant="secondary"
+              label="Retire"
+              onPress={() => setIsRetireSheetOpen(true)}
+            />
+          )}
           <Button
             icon={Timer}
             label={isRunning ? 'Open Session' : 'Start Session'}
