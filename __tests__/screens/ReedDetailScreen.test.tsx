@@ -79,6 +79,12 @@ describe('figures and tabs', () => {
     expect(await screen.findByText('Needs rating')).toBeVisible();
   });
 
+  it('labels the start time of a session without details', async () => {
+    await renderDetail({ sessions: [buildSession({ reedId })] });
+
+    expect(await screen.findByText(/^Started at \d/)).toBeVisible();
+  });
+
   it('names a deleted mouthpiece among the setups', async () => {
     const instrument = buildInstrument();
     const mouthpiece = buildMouthpiece({

@@ -14,7 +14,7 @@ import { useRuntime } from '@hooks/useRuntime';
 import { useTheme } from '@hooks/useTheme';
 import { useToday } from '@hooks/useToday';
 import type { DatePickerProps } from '@services/types';
-import { formatDay, formatTime } from '@utils/formatDate';
+import { formatDateTime, formatDay, formatTime } from '@utils/formatDate';
 
 type DateFieldProps = FieldProps &
   Pick<
@@ -29,9 +29,12 @@ const formatValue = (
   mode: DatePickerProps['mode'],
   today: LocalDate,
 ): string => {
-  const date = formatDay(toLocalDate(value.getTime()), today);
-  const time = formatTime(value.getTime());
-  return { date, time, datetime: `${date}, ${time}` }[mode];
+  const timestamp = value.getTime();
+  return {
+    date: formatDay(toLocalDate(timestamp), today),
+    time: formatTime(timestamp),
+    datetime: formatDateTime(timestamp, today),
+  }[mode];
 };
 
 /** Calls `onChange` on Done; closing the sheet discards the choice. */

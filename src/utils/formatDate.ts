@@ -28,3 +28,9 @@ export const formatTime = (timestamp: number): string =>
     hour: 'numeric',
     minute: '2-digit',
   });
+
+/** `Tue 5 Jan at 5:41`. Without `at`, a morning time reads as a duration. */
+export const formatDateTime = (timestamp: number, today: string): string => {
+  const date = moment(timestamp).format('YYYY-MM-DD');
+  return `${formatDay(date, today)} at ${formatTime(timestamp)}`;
+};

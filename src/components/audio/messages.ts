@@ -1,9 +1,8 @@
 import type { UploadState } from '@domain/audio/upload';
-import { toLocalDate } from '@domain/calendar';
 import type { LocalDate, Recording } from '@domain/records';
 import type { LoadFailure } from '@services/media/fileLoader';
 import type { RecordingNotice } from '@store/recordingSlice';
-import { formatDay, formatTime } from '@utils/formatDate';
+import { formatDateTime } from '@utils/formatDate';
 
 export const RECORDING_NOTICE_MESSAGES: Record<RecordingNotice, string> = {
   permissionDenied: 'Microphone access off – enable in settings.',
@@ -41,9 +40,8 @@ export const LOAD_FAILURE_MESSAGES: Record<LoadFailure, string> = {
   downloadFailed: 'Couldn’t download this recording. Try again.',
 };
 
-/** `Tue 5 Jan, 19:30` */
+/** `Tue 5 Jan at 19:30` */
 export const formatRecordingTitle = (
   { recordedAt }: Recording,
   today: LocalDate,
-): string =>
-  `${formatDay(toLocalDate(recordedAt), today)}, ${formatTime(recordedAt)}`;
+): string => formatDateTime(recordedAt, today);

@@ -44,7 +44,7 @@ export const SessionRow = ({
         reedLabel ?? formatDay(session.localDate, today),
         preventLineBreaks(formatDuration(session.durationSec)),
       )}
-      subtitle={details || formatTime(session.startedAt)}
+      subtitle={details || `Started at ${formatTime(session.startedAt)}`}
       subtitleLineCount={2}
       badge={rating === null && <Badge label="Needs rating" />}
       value={rating !== null && <RatingValue rating={rating} isInteger />}

@@ -9,7 +9,6 @@ import { DateField } from '@components/DateField';
 import { EmptyState } from '@components/EmptyState';
 import { Screen } from '@components/Screen';
 import type { SessionWithReed } from '@database/sessionContext';
-import { toLocalDate } from '@domain/calendar';
 import type { Timestamp } from '@domain/records';
 import {
   getElapsedSec,
@@ -21,7 +20,7 @@ import { useAppSelector } from '@hooks/useAppSelector';
 import { useStopSession } from '@hooks/useStopSession';
 import { useToday } from '@hooks/useToday';
 import { selectIsRecording } from '@store/recordingSlice';
-import { formatDay, formatTime } from '@utils/formatDate';
+import { formatDateTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
 
 /** Replaces the timer of a stale session, and asks when it really ended. */
@@ -35,7 +34,7 @@ export const EndTimePrompt = ({
   const stopSession = useStopSession();
   const isRecording = useAppSelector(selectIsRecording);
   const [endedAt, setEndedAt] = useState(() => suggestEndTime(session));
-  const startText = `${formatDay(toLocalDate(startedAt), today)}, ${formatTime(startedAt)}`;
+  const startText = formatDateTime(startedAt, today);
 
   const validateEndTime = (endTime: Timestamp): string | null =>
     getTimingError(startedAt, getElapsedSec(startedAt, endTime), Date.now());
