@@ -22,15 +22,13 @@ import { expect, test } from './support/fixtures';
 const REED_LABEL = 'Box A #1';
 
 const getPlayerStates = (page: Page) =>
-  page
-    .locator('audio')
-    .evaluateAll((players: HTMLAudioElement[]) =>
-      players.map(({ currentTime, volume, paused }) => ({
-        currentTime,
-        volume,
-        paused,
-      })),
-    );
+  page.locator('audio').evaluateAll((players: HTMLAudioElement[]) =>
+    players.map(({ currentTime, volume, paused }) => ({
+      currentTime,
+      volume,
+      paused,
+    })),
+  );
 
 /** Plays the loaded recording, and resolves to the SHA-256 of what sounded. */
 const hashPlayedAudio = async (page: Page) => {
