@@ -34,6 +34,16 @@ it('changes the display name', async () => {
   expect(await screen.findByText('Low E')).toBeOnTheScreen();
 });
 
+it('refuses the display name of deleted accounts', async () => {
+  await renderScreens(await createMemberDevice(server), { tab: 'Settings' });
+
+  await pressButton(/^Display name/);
+  await fillField('Display name', ' deleted PLAYER ');
+  await pressButton('Save name');
+
+  expect(await screen.findByText('Choose another name.')).toBeOnTheScreen();
+});
+
 it('shows the rules with a first display name', async () => {
   await renderScreens(await createMemberDevice(server, {}), {
     tab: 'Settings',

@@ -1,5 +1,6 @@
 import type { Post, Thread } from '@api/generated/types.gen';
 import { zUuid } from '@api/generated/zod.gen';
+import { DELETED_DISPLAY_NAME } from '@domain/community';
 
 import { HttpError } from './errors';
 import type { Account, State, StoredPost } from './state';
@@ -57,7 +58,7 @@ export const toApiPost = (post: StoredPost): Post => ({
   id: post.id,
   threadId: post.threadId,
   authorId: post.author?.profile.id ?? null,
-  authorDisplay: post.author?.profile.displayName ?? 'Deleted player',
+  authorDisplay: post.author?.profile.displayName ?? DELETED_DISPLAY_NAME,
   title: post.title,
   body: post.body,
   createdAt: new Date(post.createdAt).toISOString(),

@@ -36,9 +36,14 @@ export const parsePostText = (
 ): z.ZodSafeParseResult<PostText> =>
   (draftKey === NEW_THREAD_KEY ? threadSchema : replySchema).safeParse(text);
 
+/** The author name on the posts of a deleted account. */
+export const DELETED_DISPLAY_NAME = 'Deleted player';
+
+export const isReservedDisplayName = (displayName: string): boolean =>
+  displayName.toLowerCase() === DELETED_DISPLAY_NAME.toLowerCase();
+
 export const displayNameFormSchema = z.object({
-  displayName: createTextSchema(MAX_NAME_LENGTH).min(
-    1,
-    'Enter a display name.',
-  ),
+  displayName: createTextSchema(MAX_NAME_LENGTH)
+    .min(1, 'Enter a display name.')
+    .refine(name => !isReservedDisplayName(name), 'Choose another name.'),
 });

@@ -22,6 +22,7 @@ describeContract('account', ({ createClient, signIn, signInAuthor }) => {
   it.each([
     ['a blank display name', { displayName: '  ' }],
     ['a display name over 100 characters', { displayName: 'a'.repeat(101) }],
+    ['the display name of deleted accounts', { displayName: 'deleted PLAYER' }],
     ['a change to isModerator', { displayName: 'Marta', isModerator: true }],
   ])('refuses %s', async (_description, body) => {
     const client = await signIn();

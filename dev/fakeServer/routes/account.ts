@@ -1,8 +1,10 @@
 import { Router } from 'express';
 
 import { zProfileUpdate } from '@api/generated/zod.gen';
+import { DELETED_DISPLAY_NAME, isReservedDisplayName } from '@domain/community';
 
 import { requireAccount } from '../authentication';
+import { HttpError } from '../errors';
 import { closeUnauthorizedSockets, publishEvent } from '../events';
 import type { Account, State } from '../state';
 import { trimRequiredText } from '../validation';
@@ -37,6 +39,12 @@ export const createAccountRouter = (state: State): Router => {
   router.patch('/profile', (request, response) => {
     const { profile } = requireAccount(state, request);
     const { displayName } = zProfileUpdate.strict().parse(request.body);
+    if (isReservedDisplayName(displayName.trim())) {
+      throw new HttpError(
+        'invalid_request',
+        `displayName must not be "${DELETED_DISPLAY_NAME}"`,
+      );
+    }
     profile.displayName = trimRequiredText('displayName', displayName);
     response.json(profile);
   });

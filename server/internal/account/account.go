@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,6 +15,9 @@ import (
 	"reedwell/server/internal/apperror"
 	"reedwell/server/internal/plaintext"
 )
+
+// DeletedDisplayName is the author name on the posts of a deleted account. No account may use it.
+const DeletedDisplayName = "Deleted player"
 
 // ErrDeleted reports an account that was deleted while a request or job for it was under way.
 var ErrDeleted = fmt.Errorf("%w: the account is deleted", apperror.ErrUnauthorized)
@@ -75,6 +79,9 @@ func (s *Service) SetDisplayName(ctx context.Context, id uuid.UUID, displayName 
 	displayName, err := plaintext.TrimRequired("displayName", displayName)
 	if err != nil {
 		return Account{}, err
+	}
+	if strings.EqualFold(displayName, DeletedDisplayName) {
+		return Account{}, fmt.Errorf("%w: displayName must not be %q", apperror.ErrInvalid, DeletedDisplayName)
 	}
 	updated := Account{ID: id}
 	result := s.DB.WithContext(ctx).Model(&updated).Clauses(clause.Returning{}).Update("display_name", displayName)

@@ -18,7 +18,7 @@ import (
 )
 
 // authorDisplayColumn needs authorJoin.
-const authorDisplayColumn = "coalesce(authors.display_name, 'Deleted player') AS author_display"
+const authorDisplayColumn = "coalesce(authors.display_name, '" + account.DeletedDisplayName + "') AS author_display"
 
 const authorJoin = "LEFT JOIN accounts authors ON authors.id = posts.author_id"
 

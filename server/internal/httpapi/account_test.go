@@ -39,6 +39,12 @@ func TestBlankDisplayNameIsRefused(t *testing.T) {
 	player.SetDisplayName(" \t").RequireError(http.StatusBadRequest, "invalid_request")
 }
 
+func TestDisplayNameOfDeletedAccountsIsRefused(t *testing.T) {
+	player := startServer(t).CreatePlayer(t)
+
+	player.SetDisplayName(" deleted PLAYER ").RequireError(http.StatusBadRequest, "invalid_request")
+}
+
 func TestProfileUpdateCannotGrantModeratorRights(t *testing.T) {
 	player := startServer(t).CreatePlayer(t)
 
