@@ -5,7 +5,6 @@ import { BehaviorSubject } from 'rxjs';
 import type {
   ConnectionState,
   DatePickerProps,
-  KeyValueStorage,
   Services,
 } from '@services/types';
 
@@ -14,14 +13,14 @@ import { createSqliteFactory } from './database';
 
 const GRANTED = { isGranted: true, canScheduleExactly: true };
 
-export const createMemoryStorage = (): KeyValueStorage => {
+export const createMemoryStorage = () => {
   const values = new Map<string, string>();
   return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => {
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => {
       values.set(key, value);
     },
-    removeItem: async key => {
+    removeItem: async (key: string) => {
       values.delete(key);
     },
   };

@@ -8,14 +8,12 @@ import { useAnnounce } from '@hooks/useAnnounce';
 type ErrorStateProps = {
   title?: string;
   message?: string;
-  size?: 'full' | 'compact';
   onRetry: () => void;
 };
 
 export const ErrorState = ({
   title = 'That didn’t load',
   message = 'Something went wrong while loading.',
-  size,
   onRetry,
 }: ErrorStateProps): ReactElement => {
   useAnnounce(title);
@@ -25,7 +23,6 @@ export const ErrorState = ({
       icon={TriangleAlert}
       title={title}
       message={message}
-      size={size}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

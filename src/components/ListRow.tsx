@@ -16,7 +16,6 @@ export type ListRowProps = ListRowContentProps & {
   /** A control of its own, placed beside the row's pressable area. */
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   role?: 'button' | 'checkbox' | 'radio' | 'switch';
   isChecked?: boolean;
   isDisabled?: boolean;
@@ -27,7 +26,6 @@ export type ListRowProps = ListRowContentProps & {
 export const ListRow = ({
   trailing,
   onPress,
-  onLongPress,
   role = 'button',
   isChecked,
   isDisabled = false,
@@ -56,7 +54,6 @@ export const ListRow = ({
           aria-checked={isChecked}
           disabled={isDisabled}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           onPressIn={() => setIsPressed(true)}
           onPressOut={() => setIsPressed(false)}
           style={contentStyle}

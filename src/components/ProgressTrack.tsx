@@ -7,18 +7,18 @@ import type { ColorName } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
 import { useTheme, useThemedStyles } from '@hooks/useTheme';
 
+const TRACK_HEIGHT = 6;
+
 export type ProgressTrackProps = {
   /** From 0 to 1; a value outside that range is clamped. */
   progress: number;
   color?: ColorName;
-  height?: number;
 };
 
 /** The drawn bar. `ProgressBar` and `StepProgress` give it a role and name. */
 export const ProgressTrack = ({
   progress,
   color = 'accent',
-  height = 6,
 }: ProgressTrackProps): ReactElement => {
   const backgroundColor = useTheme().colors[color];
   const styles = useThemedStyles(createStyles);
@@ -31,7 +31,11 @@ export const ProgressTrack = ({
       <View
         style={[
           styles.bar,
-          { backgroundColor, height, width: `${clamp(progress, 0, 1) * 100}%` },
+          {
+            backgroundColor,
+            height: TRACK_HEIGHT,
+            width: `${clamp(progress, 0, 1) * 100}%`,
+          },
         ]}
       />
     </View>

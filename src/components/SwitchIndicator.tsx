@@ -12,7 +12,7 @@ const THUMB_MAX_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 type SwitchIndicatorProps = { isOn: boolean };
 
-/** The drawn switch. `Switch` and `SwitchRow` make it interactive. */
+/** The drawn switch. Its row makes it interactive. */
 export const SwitchIndicator = ({
   isOn,
 }: SwitchIndicatorProps): ReactElement => {

@@ -34,10 +34,7 @@ export const getDurationError = (durationSec: number): string | null => {
     : null;
 };
 
-export const getEndTimeError = (
-  endedAt: Timestamp,
-  now: Timestamp,
-): string | null =>
+const getEndTimeError = (endedAt: Timestamp, now: Timestamp): string | null =>
   endedAt > now ? 'A session can’t end in the future.' : null;
 
 export const getTimingError = (

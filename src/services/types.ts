@@ -10,7 +10,6 @@ export type Unsubscribe = () => void;
 export type KeyValueStorage = {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
 };
 
 /** One secret string in the platform keystore. */

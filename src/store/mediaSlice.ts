@@ -72,7 +72,6 @@ export const mediaSlice = createSlice({
   selectors: {
     /** The local files that the server lacks, failed uploads included. */
     selectWaitingIds: getWaitingIds,
-    selectWaitingRecordingCount: state => getWaitingIds(state).length,
     selectFailedUploadCount: state =>
       getWaitingIds(state).filter(id =>
         hasUploadFailed(state.uploadFailures[id]),
@@ -88,8 +87,5 @@ export const {
   downloadEnded,
 } = mediaSlice.actions;
 
-export const {
-  selectWaitingIds,
-  selectWaitingRecordingCount,
-  selectFailedUploadCount,
-} = mediaSlice.selectors;
+export const { selectWaitingIds, selectFailedUploadCount } =
+  mediaSlice.selectors;

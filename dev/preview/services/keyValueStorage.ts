@@ -3,5 +3,4 @@ import type { KeyValueStorage } from '@services/types';
 export const createBrowserKeyValueStorage = (): KeyValueStorage => ({
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
 });

@@ -34,8 +34,6 @@ type RatingChartProps = {
   marks?: readonly number[];
   /** The plot's height in dp. */
   height?: number;
-  /** Replaces the generated summary for screen readers. */
-  summary?: string;
 };
 
 export const RatingChart = ({
@@ -46,7 +44,6 @@ export const RatingChart = ({
   threshold,
   marks = [],
   height = 124,
-  summary,
 }: RatingChartProps): ReactElement => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -60,7 +57,7 @@ export const RatingChart = ({
     <View
       accessible
       role="img"
-      aria-label={summary ?? describeChart(series)}
+      aria-label={describeChart(series)}
       onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
