@@ -11,11 +11,7 @@ import {
 } from '@domain/historyStatistics';
 import { waitUnlessAborted } from '@utils/waitUnlessAborted';
 
-import { IS_FINISHED } from './journalQueries';
-import { fetchRecords } from './queries';
-
-/** Lets the screen render first, and merges the transactions of one restore. */
-const START_DELAY_MS = 100;
+import { DEFERRED_QUERY_DELAY_MS, fetchRecords, IS_FINISHED } from './queries';
 
 /** Keeps one query to about 200 sessions. */
 const REEDS_PER_QUERY = 10;
@@ -33,7 +29,7 @@ export const fetchHistoryStatistics = async (
   database: Database,
   signal?: AbortSignal,
 ): Promise<HistoryStatistics> => {
-  await waitUnlessAborted(START_DELAY_MS, signal);
+  await waitUnlessAborted(DEFERRED_QUERY_DELAY_MS, signal);
   const reeds = await fetchRecords(database, 'reeds');
   const reedIds = reeds.map(reed => reed.id);
   const subtotals: SessionSubtotal[] = [];

@@ -1,7 +1,6 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import last from 'lodash/last';
 import takeRightWhile from 'lodash/takeRightWhile';
-import uniq from 'lodash/uniq';
 
 import type { LocalDate, Session } from '@domain/records';
 import {
@@ -11,12 +10,11 @@ import {
 } from '@domain/sessionSearch';
 import { waitUnlessAborted } from '@utils/waitUnlessAborted';
 
-import { countRecords, fetchInChunks, fetchRecords } from './queries';
+import { countRecords, fetchRecords, IS_FINISHED } from './queries';
 
 /** Bounds the rows that one query parses, so that touches stay responsive. */
 const SESSIONS_PER_QUERY = 200;
 
-export const IS_FINISHED = Q.where('ended_at', Q.notEq(null));
 const IS_UNRATED = Q.where('rating', null);
 
 export type JournalStatus = { hasReeds: boolean; hasSessions: boolean };
@@ -109,16 +107,4 @@ export const fetchSessionPage = async (
     }
     await waitUnlessAborted(0, signal);
   }
-};
-
-/** Returns the label of each reed of `sessions`, by reed id. */
-export const fetchReedLabels = async (
-  database: Database,
-  sessions: Session[],
-): Promise<Map<string, string>> => {
-  const reeds = await fetchInChunks(
-    uniq(sessions.map(session => session.reedId)),
-    ids => fetchRecords(database, 'reeds', Q.where('id', Q.oneOf(ids))),
-  );
-  return new Map(reeds.map(reed => [reed.id, reed.label]));
 };

@@ -11,11 +11,8 @@ import type { ReedRecord } from '@domain/records';
 import { waitUnlessAborted } from '@utils/waitUnlessAborted';
 
 import type { QueryFunction } from './observeQuery';
-import { fetchRecords } from './queries';
+import { DEFERRED_QUERY_DELAY_MS, fetchRecords } from './queries';
 import { hydrateReeds } from './reedQueries';
-
-/** Lets a screen render first, and merges the transactions of one restore. */
-const START_DELAY_MS = 100;
 
 /** Keyed by `getLifespanKey`. */
 type MedianLifespans = Map<string, MedianLifespan | null>;
@@ -42,7 +39,7 @@ export const fetchMedianLifespans: QueryFunction<MedianLifespans> = async (
   database,
   signal,
 ) => {
-  await waitUnlessAborted(START_DELAY_MS, signal);
+  await waitUnlessAborted(DEFERRED_QUERY_DELAY_MS, signal);
   const reeds = await fetchRecords(
     database,
     'reeds',

@@ -14,6 +14,11 @@ const REED_CHILD_TABLES: TableName[] = [
 // WatermelonDB inlines query values, and SQLite limits a statement's length.
 const MAX_IDS_PER_QUERY = 5000;
 
+/** Lets a screen render first, and merges the transactions of one restore. */
+export const DEFERRED_QUERY_DELAY_MS = 100;
+
+export const IS_FINISHED = Q.where('ended_at', Q.notEq(null));
+
 /**
  * Excludes deleted records and the children of a deleted reed. Such a child
  * exists when one device logs a session while another deletes its reed.
@@ -54,6 +59,13 @@ export const fetchRecordsIncludingDeleted = <T extends TableName>(
 ): Promise<RecordByTable[T][]> =>
   runQuery(table, database.get(table).query(...clauses));
 
+/** Selects like `fetchRecords`, without parsing any row. */
+export const fetchRecordIds = (
+  database: Database,
+  table: TableName,
+  ...clauses: Q.Clause[]
+): Promise<string[]> => buildVisibleQuery(database, table, clauses).fetchIds();
+
 export const countRecords = (
   database: Database,
   table: TableName,
@@ -80,3 +92,13 @@ export const fetchInChunks = async <T>(
   );
   return results.flat();
 };
+
+/** Omits missing and deleted records, and does not keep the order of `ids`. */
+export const fetchRecordsByIds = <T extends TableName>(
+  database: Database,
+  table: T,
+  ids: string[],
+): Promise<RecordByTable[T][]> =>
+  fetchInChunks(ids, idChunk =>
+    fetchRecords(database, table, Q.where('id', Q.oneOf(idChunk))),
+  );

@@ -1,11 +1,16 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import maxBy from 'lodash/maxBy';
-import uniq from 'lodash/uniq';
 
 import type { UploadFailures } from '@domain/audio/upload';
 import type { RecordFields, Recording, TableName } from '@domain/records';
 
-import { fetchInChunks, fetchRecords, findRecord } from './queries';
+import {
+  fetchInChunks,
+  fetchRecordIds,
+  fetchRecords,
+  findRecord,
+} from './queries';
+import { fetchLabelsByReedId } from './reedQueries';
 import { buildRecord, saveRecords, updateRecord } from './writes';
 
 const UPLOAD_FAILURES_KEY = 'uploadFailures';
@@ -62,53 +67,37 @@ export const fetchComparableRecordings = async (
       Q.take(otherRecordingLimit),
     )),
   ];
-  const reeds = await fetchInChunks(
-    uniq(recordings.map(recording => recording.reedId)),
-    ids => fetchRecords(database, 'reeds', Q.where('id', Q.oneOf(ids))),
-  );
-  const labelByReedId = new Map(reeds.map(reed => [reed.id, reed.label]));
+  const labelsByReedId = await fetchLabelsByReedId(database, recordings);
   return recordings.map(recording => ({
     recording,
-    reedLabel: labelByReedId.get(recording.reedId) ?? '',
+    reedLabel: labelsByReedId.get(recording.reedId) ?? '',
   }));
 };
 
-/** Selects like `fetchRecords`, without parsing any waveform. */
-const fetchVisibleIds = (
-  database: Database,
-  ...clauses: Q.Clause[]
-): Promise<string[]> =>
-  database
-    .get('recordings')
-    .query(
-      ...clauses,
-      Q.where('is_deleted', false),
-      Q.on('reeds', 'is_deleted', false),
-    )
-    .fetchIds();
-
 export const fetchRecordingIds = (database: Database): Promise<string[]> =>
-  fetchVisibleIds(database);
+  fetchRecordIds(database, 'recordings');
 
 /** Returns those of `recordingIds` that have not been deleted. */
 export const fetchExistingIds = (
   database: Database,
   recordingIds: string[],
 ): Promise<string[]> =>
-  fetchVisibleIds(database, Q.where('id', Q.oneOf(recordingIds)));
+  fetchRecordIds(database, 'recordings', Q.where('id', Q.oneOf(recordingIds)));
 
 /** Omits recordings of a deleted session, whose audio the server refuses. */
 export const fetchPendingIds = (database: Database): Promise<string[]> =>
-  fetchVisibleIds(
+  fetchRecordIds(
     database,
+    'recordings',
     Q.where('remote_path', null),
     Q.on('sessions', 'is_deleted', false),
   );
 
 /** The server accepts audio only for a record that it already has. */
 export const fetchUploadableIds = (database: Database): Promise<string[]> =>
-  fetchVisibleIds(
+  fetchRecordIds(
     database,
+    'recordings',
     Q.where('remote_path', null),
     Q.where('_status', 'synced'),
     Q.sortBy('recorded_at'),

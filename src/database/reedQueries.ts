@@ -1,11 +1,17 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 
 import type { ReedRecord, TableName } from '@domain/records';
 import { buildReed, type Reed } from '@domain/reed';
 import { compareLabels } from '@domain/text';
 
-import { fetchInChunks, fetchRecords, findRecord } from './queries';
+import {
+  fetchInChunks,
+  fetchRecords,
+  fetchRecordsByIds,
+  findRecord,
+} from './queries';
 import { fetchSettings } from './settings';
 
 /** The tables that a `Reed` is calculated from. */
@@ -109,3 +115,12 @@ export const fetchLatestReeds = (
     Q.sortBy('created_at', Q.desc),
     Q.take(maxCount),
   );
+
+export const fetchLabelsByReedId = async (
+  database: Database,
+  records: { reedId: string }[],
+): Promise<Map<string, string>> => {
+  const reedIds = uniq(records.map(record => record.reedId));
+  const reeds = await fetchRecordsByIds(database, 'reeds', reedIds);
+  return new Map(reeds.map(reed => [reed.id, reed.label]));
+};

@@ -1,8 +1,8 @@
-import { Q, type Database } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
 
 import { toSessionStep } from '@domain/breakIn';
 import { toLocalDate } from '@domain/calendar';
-import type { LocalDate, Recording, Session, Timestamp } from '@domain/records';
+import type { LocalDate, Session, Timestamp } from '@domain/records';
 import { retireReed } from '@domain/reedLifecycle';
 import { getCorrectedStart } from '@domain/session';
 import {
@@ -13,7 +13,8 @@ import {
 import { resolveSessionStep } from '@domain/sessionStep';
 
 import { fetchDefaultSetup } from './defaultSetup';
-import { fetchRecords, findRecord } from './queries';
+import { findRecord } from './queries';
+import { fetchRecordings } from './recordings';
 import { findReedWithRoutine } from './sessionContext';
 import { buildRecord, markDeleted, saveRecords } from './writes';
 
@@ -27,12 +28,6 @@ const getSession = async (
   }
   return session;
 };
-
-const fetchSessionRecordings = (
-  database: Database,
-  sessionId: string,
-): Promise<Recording[]> =>
-  fetchRecords(database, 'recordings', Q.where('session_id', sessionId));
 
 /** Adds a finished session, or replaces `sessionId` and moves its recordings. */
 export const saveSession = (
@@ -68,7 +63,9 @@ export const saveSession = (
           ? storedSession.localDate
           : toLocalDate(startedAt),
     };
-    const recordings = await fetchSessionRecordings(database, session.id);
+    const recordings = await fetchRecordings(database, {
+      sessionId: session.id,
+    });
     await saveRecords(database, {
       instruments: newInstruments,
       sessions: [session],
@@ -113,7 +110,7 @@ export const deleteSession = (
 ): Promise<void> =>
   database.write(async () => {
     const session = await getSession(database, sessionId);
-    const recordings = await fetchSessionRecordings(database, sessionId);
+    const recordings = await fetchRecordings(database, { sessionId });
     await saveRecords(database, {
       sessions: [markDeleted(session)],
       recordings: recordings.map(markDeleted),

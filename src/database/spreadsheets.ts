@@ -1,16 +1,16 @@
-import { Q, type Database } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
 
 import type { SheetKind } from '@domain/csv/columns';
 import type { Journal } from '@domain/csv/journal';
 import type { SyncedRecord, TableName } from '@domain/records';
 
 import { fetchEquipment } from './equipment';
-import { IS_FINISHED } from './journalQueries';
 import {
   countRecords,
-  fetchInChunks,
   fetchRecords,
+  fetchRecordsByIds,
   fetchRecordsIncludingDeleted,
+  IS_FINISHED,
 } from './queries';
 import { saveRecords } from './writes';
 
@@ -61,9 +61,10 @@ const excludeStored = async <R extends SyncedRecord>(
   table: TableName,
   records: R[],
 ): Promise<R[]> => {
-  const storedRecords = await fetchInChunks(
+  const storedRecords = await fetchRecordsByIds(
+    database,
+    table,
     records.map(({ id }) => id),
-    ids => fetchRecords(database, table, Q.where('id', Q.oneOf(ids))),
   );
   const storedIds = new Set(storedRecords.map(({ id }) => id));
   return records.filter(({ id }) => !storedIds.has(id));

@@ -1,4 +1,5 @@
 import { Q, type Database } from '@nozbe/watermelondb';
+import intersection from 'lodash/intersection';
 import sum from 'lodash/sum';
 
 import type { PendingBackup } from '@domain/backup';
@@ -8,11 +9,8 @@ import {
   type TableName,
 } from '@domain/records';
 
-import {
-  fetchInChunks,
-  fetchRecords,
-  fetchRecordsIncludingDeleted,
-} from './queries';
+import { fetchRecordsIncludingDeleted, IS_FINISHED } from './queries';
+import { fetchPendingIds } from './recordings';
 import { findRunningSession } from './runningSession';
 
 export type TableRecord = { table: TableName; record: SyncedRecord };
@@ -20,10 +18,7 @@ export type TableRecord = { table: TableName; record: SyncedRecord };
 // Unlike `notEq('synced')`, this uses the index on `_status`.
 const IS_UNSYNCED = Q.where('_status', Q.oneOf(['created', 'updated']));
 
-const IS_NOT_RUNNING = Q.or(
-  Q.where('ended_at', Q.notEq(null)),
-  Q.where('is_deleted', true),
-);
+const IS_NOT_RUNNING = Q.or(IS_FINISHED, Q.where('is_deleted', true));
 
 const getPushClauses = (table: TableName): Q.Clause[] =>
   table === 'sessions' ? [IS_UNSYNCED, IS_NOT_RUNNING] : [IS_UNSYNCED];
@@ -54,25 +49,11 @@ const countUnsyncedRecords = async (database: Database): Promise<number> => {
   return sum(counts);
 };
 
-/** Leaves out recordings of a deleted session, which are never uploaded. */
 const countPendingRecordings = async (
   database: Database,
   localRecordingIds: string[],
-): Promise<number> => {
-  const localIds = new Set(localRecordingIds);
-  const pendingRecordings = await fetchRecords(
-    database,
-    'recordings',
-    Q.where('remote_path', null),
-  );
-  const recordings = pendingRecordings.filter(({ id }) => localIds.has(id));
-  const sessions = await fetchInChunks(
-    recordings.map(recording => recording.sessionId),
-    ids => fetchRecords(database, 'sessions', Q.where('id', Q.oneOf(ids))),
-  );
-  const sessionIds = new Set(sessions.map(session => session.id));
-  return recordings.filter(({ sessionId }) => sessionIds.has(sessionId)).length;
-};
+): Promise<number> =>
+  intersection(await fetchPendingIds(database), localRecordingIds).length;
 
 /** `localRecordingIds` lists the recordings whose media is on this device. */
 export const fetchPendingBackup = async (

@@ -8,8 +8,8 @@ import {
   fetchEquipment,
   type Equipment,
 } from '@database/equipment';
-import { findRecord } from '@database/queries';
-import { findReed, REED_TABLES } from '@database/reedQueries';
+import { REED_TABLES } from '@database/reedQueries';
+import { findReedWithRoutine } from '@database/sessionContext';
 import type { Adjustment, Routine, TableName } from '@domain/records';
 import type { Reed } from '@domain/reed';
 
@@ -32,15 +32,12 @@ const findReedDetail = async (
   database: Database,
   reedId: string,
 ): Promise<ReedDetail | null> => {
-  const [reed, adjustments, equipment] = await Promise.all([
-    findReed(database, reedId),
+  const [reedWithRoutine, adjustments, equipment] = await Promise.all([
+    findReedWithRoutine(database, reedId),
     fetchAdjustments(database, reedId),
     fetchEquipment(database),
   ]);
-  const routine = reed?.routineId
-    ? await findRecord(database, 'routines', reed.routineId)
-    : null;
-  return reed && { reed, routine, adjustments, equipment };
+  return reedWithRoutine && { ...reedWithRoutine, adjustments, equipment };
 };
 
 /** The data is null once the reed is deleted, here or on another device. */

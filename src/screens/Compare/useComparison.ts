@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { Q, type Database } from '@nozbe/watermelondb';
+import type { Database } from '@nozbe/watermelondb';
 import { useIsFocused } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import { useDispatch } from 'react-redux';
@@ -10,7 +10,7 @@ import {
   fetchEquipment,
   type Equipment,
 } from '@database/equipment';
-import { countRecords, fetchRecords } from '@database/queries';
+import { countRecords, fetchRecordsByIds } from '@database/queries';
 import { hydrateReeds, REED_TABLES } from '@database/reedQueries';
 import { toggleComparedReed } from '@domain/comparison';
 import type { Reed } from '@domain/reed';
@@ -33,7 +33,7 @@ const fetchComparisonData = async (
   reedIds: string[],
 ): Promise<ComparisonData> => {
   const [records, totalReedCount, equipment] = await Promise.all([
-    fetchRecords(database, 'reeds', Q.where('id', Q.oneOf(reedIds))),
+    fetchRecordsByIds(database, 'reeds', reedIds),
     countRecords(database, 'reeds'),
     fetchEquipment(database),
   ]);

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { fetchReedLabels, fetchSessionPage } from '@database/journalQueries';
+import { fetchSessionPage } from '@database/journalQueries';
+import { fetchLabelsByReedId } from '@database/reedQueries';
 import { NO_SESSION_FILTERS, type SessionFilters } from '@domain/sessionSearch';
 import type { QueryState } from '@hooks/useLiveQuery';
 
@@ -45,7 +46,7 @@ export const useSessionList = (): SessionListState => {
         );
         return {
           items: buildSessionListItems(page),
-          labelsByReedId: await fetchReedLabels(database, page.sessions),
+          labelsByReedId: await fetchLabelsByReedId(database, page.sessions),
           nextMaxCount: page.hasMore ? maxCount + PAGE_SIZE : null,
         };
       },
