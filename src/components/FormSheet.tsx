@@ -11,7 +11,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { BottomSheet, type SheetProps } from '@components/BottomSheet';
 import { Button, type ButtonAction } from '@components/Button';
 import { Notice } from '@components/Notice';
-import { useAction } from '@hooks/useAction';
+import { SAVE_FAILURE_MESSAGE, useAction } from '@hooks/useAction';
 import { useConfirmDiscard } from '@hooks/useConfirmDiscard';
 import { logError } from '@utils/logError';
 
@@ -74,12 +74,7 @@ export const FormSheet = <Values extends FieldValues, Output>({
       onClose={requestClose}
       footer={
         <>
-          {hasFailed && (
-            <Notice
-              tone="danger"
-              message="Couldn’t save that. Please try again."
-            />
-          )}
+          {hasFailed && <Notice tone="danger" message={SAVE_FAILURE_MESSAGE} />}
           <Button
             label={submitLabel}
             isBusy={submit.isRunning}

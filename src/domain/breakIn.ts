@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { addDays } from './calendar';
+import { addDays, countDaysBetween } from './calendar';
 import type {
   LocalDate,
   Routine,
@@ -107,3 +107,15 @@ export const formatBreakInProgress = ({
   stepCount,
 }: BreakInProgress): string =>
   `Day ${step.day} of ${dayCount}, step ${stepIndex + 1} of ${stepCount}`;
+
+/** `today`, `tomorrow` or `in 3 days`. A null or past `dueOn` is due today. */
+export const formatDueDate = (
+  dueOn: LocalDate | null,
+  today: LocalDate,
+): string => {
+  const dayCount = countDaysBetween(today, dueOn ?? today);
+  if (dayCount <= 0) {
+    return 'today';
+  }
+  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
+};

@@ -4,12 +4,12 @@ import { formatCount } from '@utils/formatNumber';
 
 import {
   calculateBreakInProgress,
+  formatDueDate,
   getRequiredDurationSec,
   selectCountedSessions,
   toSessionStep,
   type BreakInProgress,
 } from './breakIn';
-import { countDaysBetween } from './calendar';
 import type {
   LocalDate,
   Routine,
@@ -114,8 +114,5 @@ export const resolveSessionStep = ({
 export const describeNextStep = (
   { step, dueOn }: BreakInProgress,
   today: LocalDate,
-): string => {
-  const dayCount = Math.max(0, countDaysBetween(today, dueOn ?? today));
-  const dueText = ['today', 'tomorrow'].at(dayCount) ?? `in ${dayCount} days`;
-  return `Next: ${formatCount(step.minutes, 'minute')}, ${dueText}`;
-};
+): string =>
+  `Next: ${formatCount(step.minutes, 'minute')}, ${formatDueDate(dueOn, today)}`;

@@ -4,6 +4,8 @@ import { logError } from '@utils/logError';
 
 import { useToast } from './useToast';
 
+export const SAVE_FAILURE_MESSAGE = 'Couldn’t save that. Please try again.';
+
 export type Action<Args extends unknown[]> = {
   /** Never rejects, and does nothing while an earlier call is running. */
   run: (...args: Args) => Promise<void>;
@@ -13,7 +15,7 @@ export type Action<Args extends unknown[]> = {
 /** Runs `action` for a control, and shows `failureMessage` if it rejects. */
 export const useAction = <Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-  failureMessage: string = 'Couldn’t save that. Please try again.',
+  failureMessage: string = SAVE_FAILURE_MESSAGE,
 ): Action<Args> => {
   const showToast = useToast();
   const [isRunning, setIsRunning] = useState(false);

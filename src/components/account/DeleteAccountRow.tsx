@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { BottomSheet } from '@components/BottomSheet';
 import { Button } from '@components/Button';
@@ -31,7 +31,7 @@ export const DeleteAccountRow = (): ReactElement => {
   return (
     <>
       <ListRow
-        icon={Trash2}
+        icon={Trash}
         tone="danger"
         title="Delete account"
         onPress={() => setIsSheetVisible(true)}

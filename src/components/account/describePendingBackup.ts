@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { PendingBackup } from '@domain/backup';
+import { formatList } from '@utils/formatList';
 import { formatCount } from '@utils/formatNumber';
 
 /** `3 changes, 1 recording and the running session` */
@@ -14,5 +15,5 @@ export const describePendingBackup = ({
     recordingCount > 0 && formatCount(recordingCount, 'recording'),
     hasRunningSession && 'the running session',
   ]);
-  return compact([parts.slice(0, -1).join(', '), parts.at(-1)]).join(' and ');
+  return formatList(parts);
 };

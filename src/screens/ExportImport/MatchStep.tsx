@@ -12,11 +12,12 @@ import {
   type ColumnMatch,
 } from '@domain/csv/matchColumns';
 import type { Sheet } from '@domain/csv/parseSheet';
+import { formatList } from '@utils/formatList';
 import { formatCount } from '@utils/formatNumber';
 import { joinDetails } from '@utils/joinDetails';
 
 import { ColumnList } from './ColumnList';
-import { formatList, SHEET_LABELS } from './describeRecords';
+import { SHEET_LABELS } from './describeRecords';
 import { StepHeading } from './StepHeading';
 
 const KIND_OPTIONS = SHEET_KINDS.map(value => ({

@@ -9,9 +9,8 @@ import type {
 import { INSTRUMENT_LABELS } from '@domain/labels';
 import { INSTRUMENT_TYPES } from '@domain/records';
 import { formatExactDuration } from '@utils/formatDuration';
+import { formatList } from '@utils/formatList';
 import { formatInteger } from '@utils/formatNumber';
-
-import { formatList } from './describeRecords';
 
 const MAX_NAMED_REEDS = 3;
 

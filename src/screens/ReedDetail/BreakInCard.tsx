@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/theme/theme';
 import { PressableOpacity } from '@components/PressableOpacity';
-import { formatDueDate } from '@components/reed/formatDueDate';
 import { StepProgress } from '@components/StepProgress';
 import { Typography } from '@components/Typography';
 import { updateReed } from '@database/reedWrites';
+import { formatDueDate } from '@domain/breakIn';
 import { formatBreakInProgress, type BreakInProgress } from '@domain/breakIn';
 import type { LocalDate } from '@domain/records';
 import { skipBreakIn } from '@domain/reedLifecycle';

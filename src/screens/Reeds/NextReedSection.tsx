@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import minBy from 'lodash/minBy';
 
 import { Notice } from '@components/Notice';
-import { formatDueDate } from '@components/reed/formatDueDate';
 import type { Equipment } from '@database/equipment';
+import { formatDueDate } from '@domain/breakIn';
 import { INSTRUMENT_LABELS } from '@domain/labels';
 import type { LocalDate, ReedRecord } from '@domain/records';
 import type { Reed } from '@domain/reed';

@@ -1,3 +1,4 @@
+import { toSessionStep } from '../../breakIn';
 import type { Session, Timestamp } from '../../records';
 import { getTimingError } from '../../session';
 import { SESSION_COLUMNS, type SessionRow } from '../columns';
@@ -77,11 +78,7 @@ export const sessionImporter: Importer<typeof SESSION_COLUMNS, Session> = {
       endedAt: startedAt + durationSec * 1000,
       durationSec,
       localDate,
-      isBreakIn: false,
-      routineId: null,
-      stepIndex: null,
-      stepCount: null,
-      targetDurationSec: null,
+      ...toSessionStep(null),
       rating: row.rating,
       notes: row.notes ?? '',
     };
