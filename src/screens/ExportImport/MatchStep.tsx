@@ -5,6 +5,7 @@ import { Notice } from '@components/Notice';
 import { Screen } from '@components/Screen';
 import { SectionHeader } from '@components/SectionHeader';
 import { SegmentedControl } from '@components/SegmentedControl';
+import { StepHeading } from '@components/StepHeading';
 import { SHEET_KINDS } from '@domain/csv/columns';
 import {
   listMissingColumns,
@@ -18,7 +19,6 @@ import { joinDetails } from '@utils/joinDetails';
 
 import { ColumnList } from './ColumnList';
 import { SHEET_LABELS } from './describeRecords';
-import { StepHeading } from './StepHeading';
 
 const KIND_OPTIONS = SHEET_KINDS.map(value => ({
   value,

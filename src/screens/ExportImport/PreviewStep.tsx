@@ -7,6 +7,7 @@ import { ListGroupItem } from '@components/ListGroupItem';
 import { Notice } from '@components/Notice';
 import { Screen } from '@components/Screen';
 import { ScreenList } from '@components/ScreenList';
+import { StepHeading } from '@components/StepHeading';
 import { Typography } from '@components/Typography';
 import type { ImportPlan } from '@domain/csv/import/planImport';
 import { useThemedStyles } from '@hooks/useTheme';
@@ -15,7 +16,6 @@ import { useToday } from '@hooks/useToday';
 import { describeRecords, formatRecordCount } from './describeRecords';
 import { PreviewRow, type PlanRow } from './PreviewRow';
 import { RowGroupPicker, type RowGroup } from './RowGroupPicker';
-import { StepHeading } from './StepHeading';
 
 const GROUP_CAPTIONS: Record<RowGroup, { withRows: string; empty: string }> = {
   newRows: {

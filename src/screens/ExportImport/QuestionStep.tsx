@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@components/ListGroup';
 import { ListRow } from '@components/ListRow';
 import { Screen } from '@components/Screen';
+import { StepHeading } from '@components/StepHeading';
 import type {
   ImportAnswers,
   ImportQuestion,
 } from '@domain/csv/import/resolveFormats';
 
 import { describeQuestion } from './describeQuestion';
-import { StepHeading } from './StepHeading';
 
 type QuestionStepProps = {
   question: ImportQuestion;

@@ -5,6 +5,7 @@ import type { Theme } from '@/theme/theme';
 import type { RootScreenProps } from '@/types/navigation';
 import { Button } from '@components/Button';
 import { Screen } from '@components/Screen';
+import { StepHeading } from '@components/StepHeading';
 import { LOGIN_CODE_LENGTH } from '@domain/signIn';
 import { useRuntime } from '@hooks/useRuntime';
 import { useThemedStyles } from '@hooks/useTheme';
@@ -13,7 +14,6 @@ import { useToast } from '@hooks/useToast';
 import { LoginCodeInput } from './LoginCodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SignInError } from './SignInError';
-import { SignInHeading } from './SignInHeading';
 import { useSignIn } from './useSignIn';
 import { useSignInRequest } from './useSignInRequest';
 
@@ -52,7 +52,8 @@ export const SignInCodeScreen = ({
 
   return (
     <Screen onBack={navigation.goBack}>
-      <SignInHeading
+      <StepHeading
+        variant="screen"
         title="Check your email"
         message={`We sent a 6-digit code to ${email}. It works for 10\u00a0minutes.`}
       />

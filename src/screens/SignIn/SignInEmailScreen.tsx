@@ -7,12 +7,12 @@ import type { RootScreenProps } from '@/types/navigation';
 import { Button } from '@components/Button';
 import { FormTextField } from '@components/FormTextField';
 import { Screen } from '@components/Screen';
+import { StepHeading } from '@components/StepHeading';
 import { emailFormSchema } from '@domain/signIn';
 import { useAppSelector } from '@hooks/useAppSelector';
 import { useRuntime } from '@hooks/useRuntime';
 
 import { SignInError } from './SignInError';
-import { SignInHeading } from './SignInHeading';
 import { useSignInRequest } from './useSignInRequest';
 
 export const SignInEmailScreen = ({
@@ -47,7 +47,8 @@ export const SignInEmailScreen = ({
         />
       }
     >
-      <SignInHeading
+      <StepHeading
+        variant="screen"
         title="What’s your email?"
         message="We’ll send you a code, so there’s no password to remember. New here? This creates your account."
       />

@@ -6,17 +6,28 @@ import { Typography } from '@components/Typography';
 import { useAnnounce } from '@hooks/useAnnounce';
 import { useThemedStyles } from '@hooks/useTheme';
 
-type StepHeadingProps = { title: string; message: string };
+type StepHeadingProps = {
+  title: string;
+  message: string;
+  /**
+   * A `screen` step has its own route and a larger title. An `inline` step
+   * replaces another without navigation, so its title is announced.
+   */
+  variant?: 'inline' | 'screen';
+};
 
 export const StepHeading = ({
   title,
   message,
+  variant = 'inline',
 }: StepHeadingProps): ReactElement => {
   const styles = useThemedStyles(createStyles);
-  useAnnounce(title);
+  const isInline = variant === 'inline';
+  useAnnounce(isInline ? title : null);
+
   return (
-    <View style={styles.heading}>
-      <Typography role="heading" variant="heading">
+    <View style={styles[variant]}>
+      <Typography role="heading" variant={isInline ? 'heading' : 'title'}>
         {title}
       </Typography>
       <Typography color="textSecondary">{message}</Typography>
@@ -26,5 +37,6 @@ export const StepHeading = ({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    heading: { gap: spacing.xs, paddingVertical: spacing.xs },
+    inline: { gap: spacing.xs, paddingVertical: spacing.xs },
+    screen: { gap: spacing.md, paddingVertical: spacing.lg },
   });
