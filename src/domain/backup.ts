@@ -1,3 +1,8 @@
+import compact from 'lodash/compact';
+
+import { formatList } from '@utils/formatList';
+import { formatCount } from '@utils/formatNumber';
+
 /** What exists only on this device. */
 export type PendingBackup = {
   changeCount: number;
@@ -58,4 +63,18 @@ export const getBackupStatus = (conditions: BackupConditions): BackupStatus => {
     return 'uploadFailed';
   }
   return hasPendingUploads(conditions.pending) ? 'pending' : 'backedUp';
+};
+
+/** `3 changes, 1 recording and the running session` */
+export const describePendingBackup = ({
+  changeCount,
+  recordingCount,
+  hasRunningSession,
+}: PendingBackup): string => {
+  const parts = compact([
+    changeCount > 0 && formatCount(changeCount, 'change'),
+    recordingCount > 0 && formatCount(recordingCount, 'recording'),
+    hasRunningSession && 'the running session',
+  ]);
+  return formatList(parts);
 };

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LatestRecordingButton } from '@components/audio/LatestRecordingButton';
 import { Typography } from '@components/Typography';
 import type { ComparedReed } from '@domain/comparison';
 import { formatInteger, formatRating } from '@utils/formatNumber';
+
+import { LatestRecordingButton } from './LatestRecordingButton';
 
 export const FIGURES = ['average', 'minutes', 'sessions', 'recording'] as const;
 type Figure = (typeof FIGURES)[number];

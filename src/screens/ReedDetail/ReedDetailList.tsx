@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/theme/theme';
-import { ReedRecordings } from '@components/audio/ReedRecordings';
 import { Chip } from '@components/Chip';
 import { ChipRow } from '@components/ChipRow';
 import { ListGroupItem } from '@components/ListGroupItem';
@@ -15,6 +14,7 @@ import { useToday } from '@hooks/useToday';
 
 import { HistoryRow } from './HistoryRow';
 import { NotesTab } from './NotesTab';
+import { RecordingsTab } from './RecordingsTab';
 import { ReedSummary } from './ReedSummary';
 import { SetupsTab } from './SetupsTab';
 import { useHistoryActions } from './useHistoryActions';
@@ -77,7 +77,7 @@ export const ReedDetailList = ({
             </ChipRow>
           )}
           {tab === 'setups' && <SetupsTab reed={reed} equipment={equipment} />}
-          {tab === 'recordings' && <ReedRecordings reedId={reed.id} />}
+          {tab === 'recordings' && <RecordingsTab reedId={reed.id} />}
           {tab === 'notes' && <NotesTab reed={reed} />}
         </View>
       }

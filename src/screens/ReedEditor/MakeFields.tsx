@@ -5,9 +5,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { Theme } from '@/theme/theme';
 import { Chip } from '@components/Chip';
+import { ChipScroller } from '@components/ChipScroller';
 import { FormTextField } from '@components/FormTextField';
 import { INPUT_PADDING } from '@components/inputStyles';
-import { ChipScroller } from '@components/reed/ChipScroller';
 import { Typography } from '@components/Typography';
 import type { ReedRecord } from '@domain/records';
 import type { ReedFormValues } from '@domain/reedForm';

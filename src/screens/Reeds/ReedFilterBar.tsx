@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
 
+import { ChipScroller } from '@components/ChipScroller';
 import { buildMouthpieceFilterOptions } from '@components/equipment/mouthpieceFilterOptions';
 import { FilterChip } from '@components/FilterChip';
 import type { Option } from '@components/option';
-import { ChipScroller } from '@components/reed/ChipScroller';
 import type { Equipment } from '@database/equipment';
 import { INSTRUMENT_LABELS, REED_STATUS_LABELS } from '@domain/labels';
 import {

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 
-import { RecordingControl } from '@components/audio/RecordingControl';
 import { Button } from '@components/Button';
 import { DateField } from '@components/DateField';
 import { EmptyState } from '@components/EmptyState';
@@ -22,6 +21,8 @@ import { useToday } from '@hooks/useToday';
 import { selectIsRecording } from '@store/recordingSlice';
 import { formatDateTime } from '@utils/formatDate';
 import { formatDuration } from '@utils/formatDuration';
+
+import { RecordingControl } from './RecordingControl';
 
 /** Replaces the timer of a stale session, and asks when it really ended. */
 export const EndTimePrompt = ({

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Theme } from '@/theme/theme';
-import { RecordingControl } from '@components/audio/RecordingControl';
 import { ChipRow } from '@components/ChipRow';
 import { Screen } from '@components/Screen';
 import { SetupPicker } from '@components/session/SetupPicker';
@@ -20,6 +19,7 @@ import { useThemedStyles } from '@hooks/useTheme';
 import { BreakInCard } from './BreakInCard';
 import { EndTimePrompt } from './EndTimePrompt';
 import { LastNoteCard } from './LastNoteCard';
+import { RecordingControl } from './RecordingControl';
 import { SessionTimer } from './SessionTimer';
 import { StopButton } from './StopButton';
 

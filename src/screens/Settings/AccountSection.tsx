@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { DeleteAccountRow } from '@components/account/DeleteAccountRow';
-import { SignOutRow } from '@components/account/SignOutRow';
 import { ListGroup } from '@components/ListGroup';
 import { SectionHeader } from '@components/SectionHeader';
 import { useAppSelector } from '@hooks/useAppSelector';
+
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { SignOutRow } from './SignOutRow';
 
 export const AccountSection = (): ReactElement | null => {
   const { owner, profile } = useAppSelector(state => state.account);

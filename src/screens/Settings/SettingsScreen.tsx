@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { BackupStatusCard } from '@components/account/BackupStatusCard';
-import { CommunitySettingsSection } from '@components/community/CommunitySettingsSection';
 import { Screen } from '@components/Screen';
 
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
+import { BackupStatusCard } from './BackupStatusCard';
+import { CommunitySection } from './CommunitySection';
 import { DataSection } from './DataSection';
 import { PlayingSection } from './PlayingSection';
 
@@ -15,7 +15,7 @@ export const SettingsScreen = (): ReactElement => (
     <AppearanceSection />
     <PlayingSection />
     <DataSection />
-    <CommunitySettingsSection />
+    <CommunitySection />
     <AccountSection />
   </Screen>
 );

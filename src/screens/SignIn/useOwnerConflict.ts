@@ -1,5 +1,4 @@
-import { describePendingBackup } from '@components/account/describePendingBackup';
-import { isFullyBackedUp } from '@domain/backup';
+import { describePendingBackup, isFullyBackedUp } from '@domain/backup';
 import { useConfirm } from '@hooks/useConfirm';
 import type { OwnerConflict } from '@services/account/accountService';
 

@@ -5,9 +5,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { BottomSheet } from '@components/BottomSheet';
 import { Button } from '@components/Button';
 import { ListRow } from '@components/ListRow';
+import { describePendingBackup } from '@domain/backup';
 import { useAppSelector } from '@hooks/useAppSelector';
 
-import { describePendingBackup } from './describePendingBackup';
 import { useSignOut } from './useSignOut';
 
 const SIGNED_IN_MESSAGE =

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Mic from 'lucide-react-native/icons/mic';
 
 import type { Theme } from '@/theme/theme';
+import { RecorderNotice } from '@components/audio/RecorderNotice';
 import { Card } from '@components/Card';
 import { Icon } from '@components/Icon';
 import { ListRow } from '@components/ListRow';
@@ -14,7 +15,6 @@ import { useThemedStyles } from '@hooks/useTheme';
 import { selectIsRecording, type RecordingStatus } from '@store/recordingSlice';
 
 import { LiveLevels } from './LiveLevels';
-import { RecorderNotice } from './RecorderNotice';
 import { RecordingClock } from './RecordingClock';
 import { SavedCountBadge } from './SavedCountBadge';
 

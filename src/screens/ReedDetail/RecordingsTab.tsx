@@ -3,6 +3,9 @@ import { useEffect, useReducer, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 
+import { NoRecordings } from '@components/audio/NoRecordings';
+import { PlaybackOutput } from '@components/audio/PlaybackOutput';
+import { RecordingRow } from '@components/audio/RecordingRow';
 import { IconCircle } from '@components/IconCircle';
 import { ListGroup } from '@components/ListGroup';
 import { ListRow } from '@components/ListRow';
@@ -16,18 +19,14 @@ import type { Recording } from '@domain/records';
 import { useRecordings } from '@hooks/useRecordings';
 import { useToday } from '@hooks/useToday';
 
-import { NoRecordings } from './NoRecordings';
-import { PlaybackOutput } from './PlaybackOutput';
-import { RecordingRow } from './RecordingRow';
-
 const PREVIEW_COUNT = 3;
 
-type ReedRecordingsProps = { reedId: string };
+type RecordingsTabProps = { reedId: string };
 
 const RecordingGroup = ({
   reedId,
   recordings,
-}: ReedRecordingsProps & { recordings: Recording[] }): ReactElement => {
+}: RecordingsTabProps & { recordings: Recording[] }): ReactElement => {
   const navigation = useNavigation();
   const today = useToday();
   const [playback, dispatch] = useReducer(reducePlayback, [], createPlayback);
@@ -67,9 +66,7 @@ const RecordingGroup = ({
 };
 
 /** The reed's latest recordings, and a link to all of them. */
-export const ReedRecordings = ({
-  reedId,
-}: ReedRecordingsProps): ReactElement => {
+export const RecordingsTab = ({ reedId }: RecordingsTabProps): ReactElement => {
   const query = useRecordings({ reedId, limit: PREVIEW_COUNT });
 
   return (

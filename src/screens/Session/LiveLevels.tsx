@@ -1,10 +1,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { WaveformBars } from '@components/audio/WaveformBars';
 import { useRuntime } from '@hooks/useRuntime';
 import { useTheme } from '@hooks/useTheme';
-
-import { WaveformBars } from './WaveformBars';
 
 /** The last few seconds of the microphone's level, scrolling to the left. */
 export const LiveLevels = (): ReactElement => {

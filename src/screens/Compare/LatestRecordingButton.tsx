@@ -1,13 +1,12 @@
 import { useCallback, useReducer, type ReactElement } from 'react';
 
+import { PlaybackOutput } from '@components/audio/PlaybackOutput';
+import { PlayButton } from '@components/audio/PlayButton';
 import { Typography } from '@components/Typography';
 import { findLatestRecording, RECORDING_TABLES } from '@database/recordings';
 import { createPlayback, reducePlayback } from '@domain/audio/playback';
 import type { Recording } from '@domain/records';
 import { useLiveQuery } from '@hooks/useLiveQuery';
-
-import { PlaybackOutput } from './PlaybackOutput';
-import { PlayButton } from './PlayButton';
 
 type RecordingButtonProps = { recording: Recording; subject: string };
 

@@ -1,9 +1,8 @@
-import { hasPendingUploads } from '@domain/backup';
+import { hasPendingUploads, describePendingBackup } from '@domain/backup';
 import type { Timestamp } from '@domain/records';
 import { formatCount } from '@utils/formatNumber';
 import { formatTimeAgo } from '@utils/formatTimeAgo';
 
-import { describePendingBackup } from './describePendingBackup';
 import type { BackupSummary } from './useBackupSummary';
 
 export const describeBackup = (

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { startTestSession } from '../../support/recording';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { startTestSession } from '../support/recording';
+import { pressButton, renderApp } from '../support/renderApp';
 
 const renderSession = async () => {
   const app = await renderApp();

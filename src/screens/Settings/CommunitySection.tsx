@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import UserRound from 'lucide-react-native/icons/user-round';
 
+import { DisplayNameSheet } from '@components/community/DisplayNameSheet';
+import { OFFLINE_MESSAGE } from '@components/community/messages';
 import { ListGroup } from '@components/ListGroup';
 import { ListRow } from '@components/ListRow';
 import { SectionHeader } from '@components/SectionHeader';
@@ -12,10 +14,7 @@ import { useIsOffline } from '@hooks/useIsOffline';
 import { useToast } from '@hooks/useToast';
 import { selectProfile } from '@store/accountSlice';
 
-import { DisplayNameSheet } from './DisplayNameSheet';
-import { OFFLINE_MESSAGE } from './messages';
-
-export const CommunitySettingsSection = (): ReactElement | null => {
+export const CommunitySection = (): ReactElement | null => {
   const navigation = useNavigation();
   const showToast = useToast();
   const profile = useAppSelector(selectProfile);

@@ -2,9 +2,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { deleteRecording } from '@database/recordings';
 
-import { insertRecords } from '../../support/database';
-import { buildRecordedReed } from '../../support/recording';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { insertRecords } from '../support/database';
+import { buildRecordedReed } from '../support/recording';
+import { pressButton, renderApp } from '../support/renderApp';
 
 test('a recording that another device deletes stops playing', async () => {
   const journal = buildRecordedReed('Box A #4', [
