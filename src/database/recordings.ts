@@ -78,14 +78,16 @@ export const fetchRecordingIds = (database: Database): Promise<string[]> =>
   fetchRecordIds(database, 'recordings');
 
 /** Returns those of `recordingIds` that have not been deleted. */
-export const fetchExistingIds = (
+export const fetchExistingRecordingIds = (
   database: Database,
   recordingIds: string[],
 ): Promise<string[]> =>
   fetchRecordIds(database, 'recordings', Q.where('id', Q.oneOf(recordingIds)));
 
 /** Omits recordings of a deleted session, whose audio the server refuses. */
-export const fetchPendingIds = (database: Database): Promise<string[]> =>
+export const fetchPendingRecordingIds = (
+  database: Database,
+): Promise<string[]> =>
   fetchRecordIds(
     database,
     'recordings',
@@ -94,7 +96,9 @@ export const fetchPendingIds = (database: Database): Promise<string[]> =>
   );
 
 /** The server accepts audio only for a record that it already has. */
-export const fetchUploadableIds = (database: Database): Promise<string[]> =>
+export const fetchUploadableRecordingIds = (
+  database: Database,
+): Promise<string[]> =>
   fetchRecordIds(
     database,
     'recordings',

@@ -18,7 +18,7 @@ import { fetchRecordings } from './recordings';
 import { findReedWithRoutine } from './sessionContext';
 import { buildRecord, markDeleted, saveRecords } from './writes';
 
-const getSession = async (
+const requireSession = async (
   database: Database,
   sessionId: string,
 ): Promise<Session> => {
@@ -42,7 +42,7 @@ export const saveSession = (
       throw new Error(`Cannot save a session: reed ${reedId} does not exist`);
     }
     const storedSession = sessionId
-      ? await getSession(database, sessionId)
+      ? await requireSession(database, sessionId)
       : null;
     const { newInstruments, ...setup } = instrumentId
       ? { instrumentId, mouthpieceId, newInstruments: [] }
@@ -94,7 +94,7 @@ export const saveWrapUp = (
   today: LocalDate,
 ): Promise<void> =>
   database.write(async () => {
-    const session = await getSession(database, sessionId);
+    const session = await requireSession(database, sessionId);
     const reed = await findRecord(database, 'reeds', session.reedId);
     const isInRotation = reed?.retiredOn === null;
     await saveRecords(database, {
@@ -109,7 +109,7 @@ export const deleteSession = (
   sessionId: string,
 ): Promise<void> =>
   database.write(async () => {
-    const session = await getSession(database, sessionId);
+    const session = await requireSession(database, sessionId);
     const recordings = await fetchRecordings(database, { sessionId });
     await saveRecords(database, {
       sessions: [markDeleted(session)],

@@ -10,7 +10,7 @@ import {
 } from '@domain/records';
 
 import { fetchRecordsIncludingDeleted, IS_FINISHED } from './queries';
-import { fetchPendingIds } from './recordings';
+import { fetchPendingRecordingIds } from './recordings';
 import { findRunningSession } from './runningSession';
 
 export type TableRecord = { table: TableName; record: SyncedRecord };
@@ -53,7 +53,8 @@ const countPendingRecordings = async (
   database: Database,
   localRecordingIds: string[],
 ): Promise<number> =>
-  intersection(await fetchPendingIds(database), localRecordingIds).length;
+  intersection(await fetchPendingRecordingIds(database), localRecordingIds)
+    .length;
 
 /** `localRecordingIds` lists the recordings whose media is on this device. */
 export const fetchPendingBackup = async (

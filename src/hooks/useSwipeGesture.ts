@@ -10,7 +10,7 @@ import { useTheme } from '@hooks/useTheme';
 /** The movement, in dp, that decides between a swipe and a scroll. */
 const ACTIVATION_DISTANCE = 12;
 /** How far ahead a release is extrapolated at its velocity. */
-const PROJECTION_SECONDS = 0.1;
+const PROJECTION_SEC = 0.1;
 
 type SwipeGesture = {
   gesture: PanGesture;
@@ -63,7 +63,7 @@ export const useSwipeGesture = (
       ),
     onDeactivate: ({ translationX, velocityX }) => {
       const projectedOffset =
-        snapOffset.current + translationX + velocityX * PROJECTION_SECONDS;
+        snapOffset.current + translationX + velocityX * PROJECTION_SEC;
       snapToOffset(projectedOffset < -openWidth / 2 ? -openWidth : 0);
     },
   });

@@ -38,7 +38,7 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
   const database = await openDatabase(services.createDatabaseAdapter);
   const store = createAppStore();
   const core: CoreRuntime = { services, database, store };
-  const { loadAccount, startAutomaticSync, ...server } =
+  const { loadOwner, startAutomaticSync, ...server } =
     createServerServices(core);
 
   const subscriptions: Unsubscribe[] = [
@@ -52,7 +52,7 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
   const alerts = createAlertService(core);
   const audio = await startAudioServices(core, server);
   const community = await createCommunityService(core, server);
-  await loadAccount();
+  await loadOwner();
   subscriptions.push(
     alerts.dispose,
     audio.dispose,

@@ -37,7 +37,7 @@ export type ServerServices = {
 
 type ServerLifecycle = {
   /** Call it once, after every erase handler is added. */
-  loadAccount: () => Promise<void>;
+  loadOwner: () => Promise<void>;
   /** Keeps the journal and the profile current while signed in and online. */
   startAutomaticSync: () => Unsubscribe;
 };
@@ -90,7 +90,7 @@ export const createServerServices = (
     account,
     sync,
     serverEvents,
-    loadAccount: ownership.loadOwner,
+    loadOwner: ownership.loadOwner,
     startAutomaticSync,
   };
 };

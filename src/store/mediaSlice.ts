@@ -34,7 +34,7 @@ const initialState: MediaState = {
   activePlayerId: null,
 };
 
-const getWaitingIds = createSelector(
+const getUploadQueueIds = createSelector(
   (state: MediaState) => state.pendingIds,
   (state: MediaState) => state.localIds,
   (state: MediaState) => state.uploadedIds,
@@ -71,9 +71,9 @@ export const mediaSlice = createSlice({
   },
   selectors: {
     /** The local files that the server lacks, failed uploads included. */
-    selectWaitingIds: getWaitingIds,
+    selectUploadQueueIds: getUploadQueueIds,
     selectFailedUploadCount: state =>
-      getWaitingIds(state).filter(id =>
+      getUploadQueueIds(state).filter(id =>
         hasUploadFailed(state.uploadFailures[id]),
       ).length,
   },
@@ -87,5 +87,5 @@ export const {
   downloadEnded,
 } = mediaSlice.actions;
 
-export const { selectWaitingIds, selectFailedUploadCount } =
+export const { selectUploadQueueIds, selectFailedUploadCount } =
   mediaSlice.selectors;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {
   createPlayback,
-  getSoundingId,
+  getPlayingRecordingId,
   getTrackVolume,
   reducePlayback,
   type Playback,
@@ -82,7 +82,7 @@ test('switching sides causes no seek', () => {
 test('the end of either side pauses and rewinds both', () => {
   const playback = applyActions({ type: 'end' });
 
-  expect(getSoundingId(playback)).toBeNull();
+  expect(getPlayingRecordingId(playback)).toBeNull();
   expect(getPositions(playback)).toEqual([20, 0]);
 });
 

@@ -1,7 +1,7 @@
 import { findRecord } from '@database/queries';
 import { updateRecord } from '@database/writes';
 import type { UploadState } from '@domain/audio/upload';
-import { selectWaitingIds } from '@store/mediaSlice';
+import { selectUploadQueueIds } from '@store/mediaSlice';
 import { preferencesChanged } from '@store/preferencesSlice';
 import { selectUploadState } from '@store/uploadSelectors';
 
@@ -74,7 +74,7 @@ test('a recording made before sign-in is uploaded once its record is synced', as
   const device = await createDevice(server, journal);
   const { uploadFile } = connectTransfers(device);
   await addLocalFile(device, recording);
-  await waitForState(device, state => selectWaitingIds(state).length === 1);
+  await waitForState(device, state => selectUploadQueueIds(state).length === 1);
 
   await signIn(device, server, createUniqueEmail());
 
@@ -225,7 +225,7 @@ test('a recording whose session is deleted does not show as waiting', async () =
     deleted: true,
   });
 
-  await waitForState(device, state => selectWaitingIds(state).length === 0);
+  await waitForState(device, state => selectUploadQueueIds(state).length === 0);
   expect(selectUploadState(device.store.getState(), recording)).toBe(
     'localOnly',
   );

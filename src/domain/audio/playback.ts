@@ -81,7 +81,7 @@ const findTrackIndex = (tracks: Track[], { id }: Recording): number =>
   tracks.findIndex(track => track.recording.id === id);
 
 /** Returns the id of the recording that can be heard, or null while paused. */
-export const getSoundingId = (playback: Playback): string | null =>
+export const getPlayingRecordingId = (playback: Playback): string | null =>
   playback.isPlaying
     ? playback.tracks[playback.audibleIndex].recording.id
     : null;
@@ -91,7 +91,7 @@ const toggleRecording = (
   recording: Recording,
 ): Playback => {
   const audibleIndex = findTrackIndex(playback.tracks, recording);
-  const isPlaying = getSoundingId(playback) !== recording.id;
+  const isPlaying = getPlayingRecordingId(playback) !== recording.id;
   return audibleIndex === -1
     ? { ...createPlayback([recording]), isPlaying }
     : { ...playback, audibleIndex, isPlaying };

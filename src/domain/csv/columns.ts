@@ -226,9 +226,9 @@ export const COLUMNS_BY_KIND: Record<SheetKind, Columns> = {
   adjustments: ADJUSTMENT_COLUMNS,
 };
 
-export type ReedRow = Row<typeof REED_COLUMNS>;
-export type SessionRow = Row<typeof SESSION_COLUMNS>;
-export type AdjustmentRow = Row<typeof ADJUSTMENT_COLUMNS>;
+export type ReedCsvRow = Row<typeof REED_COLUMNS>;
+export type SessionCsvRow = Row<typeof SESSION_COLUMNS>;
+export type AdjustmentCsvRow = Row<typeof ADJUSTMENT_COLUMNS>;
 
 /** The values that describe a reed in every kind of sheet. */
 export type ReedReference = Row<

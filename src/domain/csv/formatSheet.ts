@@ -9,12 +9,12 @@ import {
   ADJUSTMENT_COLUMNS,
   REED_COLUMNS,
   SESSION_COLUMNS,
-  type AdjustmentRow,
+  type AdjustmentCsvRow,
   type Columns,
   type ReedReference,
-  type ReedRow,
+  type ReedCsvRow,
   type Row,
-  type SessionRow,
+  type SessionCsvRow,
   type SheetKind,
 } from './columns';
 import { FORMULA_PATTERN } from './formulaEscape';
@@ -75,7 +75,7 @@ const createReferenceGetter = (
   };
 };
 
-const toReedRows = (journal: Journal): ReedRow[] =>
+const toReedRows = (journal: Journal): ReedCsvRow[] =>
   [...journal.reeds]
     .sort((first, second) => compareLabels(first.label, second.label))
     .map(reed => ({
@@ -83,7 +83,7 @@ const toReedRows = (journal: Journal): ReedRow[] =>
       status: reed.retiredOn ? 'retired' : 'active',
     }));
 
-const toSessionRows = (journal: Journal): SessionRow[] => {
+const toSessionRows = (journal: Journal): SessionCsvRow[] => {
   const getReedReference = createReferenceGetter(journal);
   const instruments = indexById(journal.instruments);
   const mouthpieces = indexById(journal.mouthpieces);
@@ -101,7 +101,7 @@ const toSessionRows = (journal: Journal): SessionRow[] => {
   }));
 };
 
-const toAdjustmentRows = (journal: Journal): AdjustmentRow[] => {
+const toAdjustmentRows = (journal: Journal): AdjustmentCsvRow[] => {
   const getReedReference = createReferenceGetter(journal);
   return sortBy(journal.adjustments, 'adjustedAt').map(adjustment => ({
     ...getReedReference(adjustment.reedId),

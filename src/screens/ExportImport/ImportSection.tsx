@@ -7,7 +7,7 @@ import { SectionHeader } from '@components/SectionHeader';
 import { Typography } from '@components/Typography';
 import { useThemedStyles } from '@hooks/useTheme';
 
-import { ExampleSheet } from './ExampleSheet';
+import { ExampleSpreadsheet } from './ExampleSpreadsheet';
 
 export const ImportSection = (): ReactElement => {
   const styles = useThemedStyles(createStyles);
@@ -24,7 +24,7 @@ export const ImportSection = (): ReactElement => {
             adjustments. Four columns are enough.
           </Typography>
         </View>
-        <ExampleSheet />
+        <ExampleSpreadsheet />
         <Typography variant="caption" color="textSecondary">
           You’ll see a preview first. Nothing that’s already in your journal is
           changed.

@@ -9,7 +9,7 @@ import type { FileRefusedError } from '@domain/csv/errors';
 import { useAnnounce } from '@hooks/useAnnounce';
 
 import { describeRefusal } from './describeRefusal';
-import { ExampleSheet } from './ExampleSheet';
+import { ExampleSpreadsheet } from './ExampleSpreadsheet';
 
 type RefusalStepProps = {
   /** Null when the file could not be read at all. */
@@ -32,7 +32,7 @@ export const RefusalStep = ({
       footer={<Button label="Choose another file" onPress={onPickFile} />}
     >
       <EmptyState icon={FileX} title={title} message={message}>
-        {refusal?.reason === 'noHeader' && <ExampleSheet />}
+        {refusal?.reason === 'noHeader' && <ExampleSpreadsheet />}
       </EmptyState>
     </Screen>
   );

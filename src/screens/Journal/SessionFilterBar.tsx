@@ -13,7 +13,7 @@ import { joinDetails } from '@utils/joinDetails';
 import { useJournalQuery } from './useJournalQuery';
 
 /** Far below the length at which SQLite refuses a `LIKE` pattern. */
-const MAX_SEARCH_LENGTH = 200;
+const MAX_NOTES_SEARCH_LENGTH = 200;
 
 /** With less width than this for the field, in dp, the chip wraps below it. */
 const MIN_FIELD_WIDTH = 170;
@@ -37,7 +37,7 @@ export const SessionFilterBar = ({
       <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
         <SearchField
           label="Search notes"
-          maxLength={MAX_SEARCH_LENGTH}
+          maxLength={MAX_NOTES_SEARCH_LENGTH}
           value={filters.searchText}
           onChangeText={searchText => onChange({ ...filters, searchText })}
         />

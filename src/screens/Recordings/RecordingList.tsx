@@ -8,7 +8,7 @@ import { RecordingRow } from '@components/audio/RecordingRow';
 import { ListGroupItem } from '@components/ListGroupItem';
 import { ScreenList } from '@components/ScreenList';
 import { SectionHeader } from '@components/SectionHeader';
-import { getSoundingId } from '@domain/audio/playback';
+import { getPlayingRecordingId } from '@domain/audio/playback';
 import type { Recording } from '@domain/records';
 import { useToday } from '@hooks/useToday';
 import { formatCount } from '@utils/formatNumber';
@@ -39,7 +39,7 @@ export const RecordingList = ({
   const [pickerTrackIndex, setPickerTrackIndex] = useState<number | null>(null);
 
   const { dispatch } = player;
-  const soundingId = getSoundingId(player.playback);
+  const playingRecordingId = getPlayingRecordingId(player.playback);
   // The rows would give away which recording is playing.
   const isListHidden = blindTest.trackOrder !== null;
 
@@ -52,13 +52,13 @@ export const RecordingList = ({
         <RecordingRow
           recording={item}
           today={today}
-          isPlaying={item.id === soundingId}
+          isPlaying={item.id === playingRecordingId}
           dispatch={dispatch}
           onOpenMenu={setMenuRecording}
         />
       </ListGroupItem>
     ),
-    [dispatch, recordings.length, soundingId, today],
+    [dispatch, recordings.length, playingRecordingId, today],
   );
 
   const startComparison = (recording: Recording): void => {

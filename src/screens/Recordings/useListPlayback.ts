@@ -2,7 +2,10 @@ import { useEffect, useEffectEvent, useReducer } from 'react';
 
 import type { PlaybackProps } from '@components/audio/PlaybackOutput';
 import { observeQuery } from '@database/observeQuery';
-import { fetchExistingIds, RECORDING_TABLES } from '@database/recordings';
+import {
+  fetchExistingRecordingIds,
+  RECORDING_TABLES,
+} from '@database/recordings';
 import { createPlayback, reducePlayback } from '@domain/audio/playback';
 import type { Recording } from '@domain/records';
 import { useRuntime } from '@hooks/useRuntime';
@@ -32,7 +35,7 @@ export const useListPlayback = (defaultRecording: Recording): PlaybackProps => {
   // Also runs for a new default, because the previous one may be the deleted one.
   useEffect(() => {
     const subscription = observeQuery(database, RECORDING_TABLES, () =>
-      fetchExistingIds(database, loadedIdList.split(',')),
+      fetchExistingRecordingIds(database, loadedIdList.split(',')),
     ).subscribe({
       next: existingIds => keepRecordings(existingIds),
       error: error => logError('Observing the loaded tracks failed', error),

@@ -12,7 +12,7 @@ import { ListRow } from '@components/ListRow';
 import { QueryContent } from '@components/QueryContent';
 import {
   createPlayback,
-  getSoundingId,
+  getPlayingRecordingId,
   reducePlayback,
 } from '@domain/audio/playback';
 import type { Recording } from '@domain/records';
@@ -30,15 +30,15 @@ const RecordingGroup = ({
   const navigation = useNavigation();
   const today = useToday();
   const [playback, dispatch] = useReducer(reducePlayback, [], createPlayback);
-  const soundingId = getSoundingId(playback);
-  const hasSoundingRow = recordings.some(({ id }) => id === soundingId);
+  const playingRecordingId = getPlayingRecordingId(playback);
+  const hasPlayingRow = recordings.some(({ id }) => id === playingRecordingId);
 
   // A sync can remove the row, which is the recording's only pause control.
   useEffect(() => {
-    if (!hasSoundingRow) {
+    if (!hasPlayingRow) {
       dispatch({ type: 'pause' });
     }
-  }, [hasSoundingRow]);
+  }, [hasPlayingRow]);
 
   return (
     <>
@@ -48,7 +48,7 @@ const RecordingGroup = ({
             key={recording.id}
             recording={recording}
             today={today}
-            isPlaying={recording.id === soundingId}
+            isPlaying={recording.id === playingRecordingId}
             dispatch={dispatch}
           />
         ))}

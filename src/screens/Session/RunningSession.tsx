@@ -16,7 +16,7 @@ import { useRuntime } from '@hooks/useRuntime';
 import { useSessionClock } from '@hooks/useSessionClock';
 import { useThemedStyles } from '@hooks/useTheme';
 
-import { BreakInCard } from './BreakInCard';
+import { CurrentStepCard } from './CurrentStepCard';
 import { EndTimePrompt } from './EndTimePrompt';
 import { LastNoteCard } from './LastNoteCard';
 import { RecordingControl } from './RecordingControl';
@@ -56,7 +56,7 @@ export const RunningSession = ({
       </ChipRow>
       <SessionTimer session={session} reed={reed} />
       {reed.breakIn ? (
-        <BreakInCard
+        <CurrentStepCard
           session={session}
           reed={reed}
           progress={reed.breakIn}

@@ -25,7 +25,7 @@ import { useRuntime } from '@hooks/useRuntime';
 import { useToday } from '@hooks/useToday';
 
 import { StepOutcomeCard } from './StepOutcomeCard';
-import { useDraftStorage } from './useDraftStorage';
+import { useWrapUpDraft } from './useWrapUpDraft';
 import { WrapUpActions } from './WrapUpActions';
 import { WrapUpHeading } from './WrapUpHeading';
 
@@ -48,7 +48,7 @@ export const WrapUpForm = ({
   const rating = useController({ control, name: 'rating' });
   const shouldRetire = useController({ control, name: 'shouldRetire' });
   const notes = useWatch({ control, name: 'notes' });
-  const discardDraft = useDraftStorage({
+  const discardDraft = useWrapUpDraft({
     sessionId: session.id,
     isDirty: rating.field.value !== session.rating || notes !== session.notes,
     getValues,

@@ -2,7 +2,7 @@ import { filter, skip } from 'rxjs';
 
 import type { SyncedModel } from '@database/models';
 import {
-  fetchPendingIds,
+  fetchPendingRecordingIds,
   loadUploadFailures,
   RECORDING_TABLES,
 } from '@database/recordings';
@@ -73,7 +73,7 @@ export const startAudioServices = async (
     await mirrorQuery(
       core,
       [...RECORDING_TABLES, 'sessions'],
-      fetchPendingIds,
+      fetchPendingRecordingIds,
       pendingIdsLoaded,
     ),
   );

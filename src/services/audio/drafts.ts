@@ -8,7 +8,7 @@ import { loadDrafts, removeDraft, type RecordingDraft } from './draftStorage';
  * Turns a draft and its segments into a record and a media file. Resolves to
  * false without playable audio. After a rejection it can be called again.
  */
-export const saveDraft = async (
+export const finalizeRecordingDraft = async (
   { services, database }: CoreRuntime,
   draft: RecordingDraft,
 ): Promise<boolean> => {

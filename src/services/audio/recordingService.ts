@@ -8,7 +8,7 @@ import { createTaskQueue } from '@utils/createTaskQueue';
 import { logError } from '@utils/logError';
 
 import { createCaptureListener } from './captureListener';
-import { saveDraft } from './drafts';
+import { finalizeRecordingDraft } from './drafts';
 import {
   loadDrafts,
   removeDraft,
@@ -91,7 +91,7 @@ export const createRecordingService = (
   const saveCapture = async (notice: RecordingNotice | null): Promise<void> => {
     const draft = await endCapture();
     if (draft) {
-      const isSaved = await saveDraft(core, draft);
+      const isSaved = await finalizeRecordingDraft(core, draft);
       await refreshLocalFiles();
       setIdle(isSaved ? notice : 'unrecoverable');
     }
@@ -166,7 +166,7 @@ export const createRecordingService = (
       store.dispatch(
         recordingChanged({ sessionId, status: 'saving', notice: null }),
       );
-      const isSaved = await saveDraft(core, draft);
+      const isSaved = await finalizeRecordingDraft(core, draft);
       await refreshLocalFiles();
       setIdle(isSaved ? 'recovered' : 'unrecoverable');
     }

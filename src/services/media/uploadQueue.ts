@@ -5,7 +5,10 @@ import pick from 'lodash/pick';
 import { merge } from 'rxjs';
 
 import { hasErrorCode } from '@api/errors';
-import { fetchUploadableIds, storeUploadFailures } from '@database/recordings';
+import {
+  fetchUploadableRecordingIds,
+  storeUploadFailures,
+} from '@database/recordings';
 import {
   addFailedAttempt,
   getUploadDelayMs,
@@ -14,7 +17,7 @@ import {
 import type { CoreRuntime } from '@services/runtime';
 import {
   mediaChanged,
-  selectWaitingIds,
+  selectUploadQueueIds,
   uploadCompleted,
 } from '@store/mediaSlice';
 import { observeState } from '@store/observeState';
@@ -43,14 +46,15 @@ export const startUploadQueue = (
 
   const canUpload = (): boolean =>
     !isDisposed && selectUploadBlocker(store.getState()) === null;
-  const getWaitingIds = (): string[] => selectWaitingIds(store.getState());
+  const getUploadQueueIds = (): string[] =>
+    selectUploadQueueIds(store.getState());
   const getFailures = (): UploadFailures =>
     store.getState().media.uploadFailures;
   const getDelayMs = (recordingId: string): number =>
     getUploadDelayMs(getFailures()[recordingId], Date.now());
 
   const setFailures = (failures: UploadFailures): Promise<void> => {
-    const uploadFailures = pick(failures, getWaitingIds());
+    const uploadFailures = pick(failures, getUploadQueueIds());
     store.dispatch(mediaChanged({ uploadFailures }));
     return storeUploadFailures(database, uploadFailures).catch(error =>
       logError('Storing the upload failures failed', error),
@@ -85,9 +89,9 @@ export const startUploadQueue = (
 
   const uploadDueRecordings = async (): Promise<void> => {
     clearTimeout(retryTimer);
-    while (canUpload() && getWaitingIds().length > 0) {
-      const uploadableIds = await fetchUploadableIds(database);
-      const queuedIds = intersection(uploadableIds, getWaitingIds());
+    while (canUpload() && getUploadQueueIds().length > 0) {
+      const uploadableIds = await fetchUploadableRecordingIds(database);
+      const queuedIds = intersection(uploadableIds, getUploadQueueIds());
       const nextId = minBy(queuedIds, getDelayMs);
       if (!nextId || !canUpload() || getDelayMs(nextId) === Infinity) {
         return;
@@ -107,7 +111,7 @@ export const startUploadQueue = (
 
   const subscription = merge(
     observeState(store, selectUploadBlocker),
-    observeState(store, selectWaitingIds),
+    observeState(store, selectUploadQueueIds),
     // Includes the pull that marks a record as synced.
     database.withChangesForTables(['recordings']),
   ).subscribe(processQueue);

@@ -4,7 +4,7 @@ import { REED_COLUMNS } from '../columns';
 import { RowError } from '../errors';
 import { toNameKey } from '../matchKeys';
 
-import { buildReed } from './buildReed';
+import { buildImportedReed } from './buildImportedReed';
 import type { Importer } from './classifyRows';
 import { hasCompatibleDetails } from './resolveReed';
 
@@ -33,7 +33,7 @@ export const reedImporter: Importer<typeof REED_COLUMNS, ReedRecord> = {
 
   buildRecord: (row, context) => {
     const retiredOn = row.retiredOn || row.status === 'retired';
-    const record = buildReed({ ...row, retiredOn }, context);
+    const record = buildImportedReed({ ...row, retiredOn }, context);
     // An exported reed can come from a time zone or a clock that is ahead.
     if (!row.reedId) {
       validateDates(record, context.today);

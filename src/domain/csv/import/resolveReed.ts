@@ -4,7 +4,7 @@ import type { ReedReference } from '../columns';
 import { RowError } from '../errors';
 import { toNameKey } from '../matchKeys';
 
-import { buildReed } from './buildReed';
+import { buildImportedReed } from './buildImportedReed';
 import type { ImportContext } from './importContext';
 
 /** The fields that tell apart reeds with the same label. */
@@ -78,7 +78,7 @@ export const resolveReed = (
     ? reeds.recordsById.get(reference.reedId)
     : selectReed(reeds.listByName(reference.label), reference, date);
   const reed =
-    knownReed ?? reeds.addRecord(buildReed(reference, context, date));
+    knownReed ?? reeds.addRecord(buildImportedReed(reference, context, date));
   mergeReference(reed, reference, date);
   return reed;
 };

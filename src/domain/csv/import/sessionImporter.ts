@@ -1,7 +1,7 @@
 import { toSessionStep } from '../../breakIn';
 import type { Session, Timestamp } from '../../records';
 import { getTimingError } from '../../session';
-import { SESSION_COLUMNS, type SessionRow } from '../columns';
+import { SESSION_COLUMNS, type SessionCsvRow } from '../columns';
 import { RowError } from '../errors';
 import { resolveStartTime } from '../timeValues';
 
@@ -22,7 +22,7 @@ const MAX_STORED_DURATION_SEC = 2 ** 31 - 1;
  * for zero seconds or for days, and on a clock that is ahead.
  */
 const validateTiming = (
-  { id, durationSec }: SessionRow,
+  { id, durationSec }: SessionCsvRow,
   startedAt: Timestamp,
   now: Timestamp,
 ): void => {

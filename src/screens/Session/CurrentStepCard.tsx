@@ -13,17 +13,17 @@ import { formatCount } from '@utils/formatNumber';
 
 import { CardText } from './CardText';
 
-type BreakInCardProps = SessionWithReed & {
+type CurrentStepCardProps = SessionWithReed & {
   progress: BreakInProgress;
   onChange: (step: SessionStep) => void;
 };
 
-export const BreakInCard = ({
+export const CurrentStepCard = ({
   session,
   reed,
   progress,
   onChange,
-}: BreakInCardProps): ReactElement => {
+}: CurrentStepCardProps): ReactElement => {
   const today = useToday();
   const { instruction, minutes } = progress.step;
   // False too if the reed's routine was replaced after the session started.

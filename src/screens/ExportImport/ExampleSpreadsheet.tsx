@@ -13,7 +13,7 @@ const EXAMPLE_COLUMNS = [
 ];
 
 /** A picture of the smallest sheet that import accepts. */
-export const ExampleSheet = (): ReactElement => {
+export const ExampleSpreadsheet = (): ReactElement => {
   const styles = useThemedStyles(createStyles);
   return (
     <View

@@ -19,7 +19,7 @@ type DraftStorageOptions = {
  * Stores the rating and notes when the player leaves the screen or the app
  * without saving. Call the returned function once the draft is obsolete.
  */
-export const useDraftStorage = ({
+export const useWrapUpDraft = ({
   sessionId,
   isDirty,
   getValues,

@@ -6,7 +6,7 @@ import { parseDescription, RETIRE_REASON_CHOICES } from './parseDescription';
 import { resolveInstrument } from './resolveEquipment';
 
 /** `firstUsedOn` is the default for `openedOn`. */
-export const buildReed = (
+export const buildImportedReed = (
   reference: ReedReference,
   context: ImportContext,
   firstUsedOn?: LocalDate,
