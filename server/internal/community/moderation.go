@@ -35,7 +35,7 @@ type report struct {
 	CreatedAt  time.Time
 }
 
-var longestWaitingFirst = ordering[ReportedPost]{
+var oldestReportFirst = ordering[ReportedPost]{
 	column:   "summaries.first_report_sequence",
 	getValue: func(reported ReportedPost) int64 { return reported.FirstReportSequence },
 }
@@ -76,7 +76,7 @@ func (s *Service) ListReports(
 		Joins("JOIN posts ON posts.id = summaries.post_id").
 		Joins("JOIN posts first_posts ON first_posts.id = posts.thread_id").
 		Joins(authorJoin)
-	return findPage(query, longestWaitingFirst, request)
+	return findPage(query, oldestReportFirst, request)
 }
 
 // DismissReports closes the reports of a post and leaves the post as it is.

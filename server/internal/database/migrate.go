@@ -11,7 +11,7 @@ import (
 	"reedwell/server/migrations"
 )
 
-// Migrate applies the pending migrations. Instances that start together take turns.
+// Migrate applies the pending migrations. A lock serialises concurrent calls.
 func Migrate(ctx context.Context, pool *sql.DB) error {
 	const retryIntervalSec, retryCount = 1, 300
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(retryIntervalSec, retryCount))

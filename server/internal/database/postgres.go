@@ -42,7 +42,7 @@ func OpenPostgres(settings config.Database) (Postgres, error) {
 	if connection.ConnectTimeout == 0 {
 		connection.ConnectTimeout = connectTimeout
 	}
-	// Every batch size is another statement, so prepared statements would pile up in PostgreSQL.
+	// Every batch size is another statement, so prepared statements would accumulate in PostgreSQL.
 	connection.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
 	connection.DescriptionCacheCapacity = 64
 	// A transaction whose connection was cut must not keep an account locked.

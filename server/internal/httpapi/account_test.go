@@ -54,7 +54,7 @@ func TestProfileUpdateCannotGrantModeratorRights(t *testing.T) {
 	assert.Equal(t, player.Profile, apitest.Decode[httpapi.Profile](player.Get("/profile")))
 }
 
-func TestProfileUpdateLeavesOtherAccountsAlone(t *testing.T) {
+func TestProfileUpdateDoesNotChangeOtherAccounts(t *testing.T) {
 	server := startServer(t)
 	other := server.CreatePlayer(t)
 

@@ -20,8 +20,8 @@ import (
 
 const authSessionLifetime = 180 * 24 * time.Hour
 
-// listAdmittingOperations calls every operation, and returns the ids of those that are not 401.
-func listAdmittingOperations(client *apitest.Client) []string {
+// listAccessibleOperations calls every operation, and returns the ids of those that are not 401.
+func listAccessibleOperations(client *apitest.Client) []string {
 	pathParameter := regexp.MustCompile(`\{\w+\}`)
 	var operationIDs []string
 	for path, pathItem := range api.Contract().Paths.Map() {
@@ -43,14 +43,14 @@ func TestOnlyPublicAndReadingOperationsWorkWithoutAToken(t *testing.T) {
 	client := startServer(t).NewClient(t)
 
 	expected := slices.Concat(publicOperations, []string{"listThreads", "listPosts"})
-	assert.ElementsMatch(t, expected, listAdmittingOperations(client))
+	assert.ElementsMatch(t, expected, listAccessibleOperations(client))
 }
 
 func TestOnlyPublicOperationsIgnoreAnInvalidToken(t *testing.T) {
 	client := startServer(t).NewClient(t)
 	client.Token = "invalid"
 
-	assert.ElementsMatch(t, publicOperations, listAdmittingOperations(client))
+	assert.ElementsMatch(t, publicOperations, listAccessibleOperations(client))
 }
 
 func TestAccessTokenExpiresAfterFifteenMinutes(t *testing.T) {

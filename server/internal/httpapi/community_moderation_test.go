@@ -135,7 +135,7 @@ func TestReportsOfAPostAreSummarisedOnceForEachReporter(t *testing.T) {
 	assert.Equal(t, []httpapi.ReportedPost{expected}, moderator.ListReports("").Reports)
 }
 
-func TestReportsArePagedLongestWaitingFirst(t *testing.T) {
+func TestReportsArePagedOldestFirst(t *testing.T) {
 	moderator := startServer(t).CreateModerator(t)
 	older, newer := moderator.CreateThread("Older", "Body"), moderator.CreateThread("Newer", "Body")
 	moderator.ReportPost(newer, "spam")

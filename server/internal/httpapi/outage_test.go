@@ -40,7 +40,19 @@ func TestHealthIsDegradedWhileRedisIsDown(t *testing.T) {
 	assert.Equal(t, httpapi.HealthStatusDegraded, getHealthStatus(server.NewClient(t)))
 }
 
-func TestSyncAndLocalEventsWorkWhileRedisIsDown(t *testing.T) {
+func TestSyncWorksWhileRedisIsDown(t *testing.T) {
+	server, proxy := startBehindRedisProxy(t, startServer(t))
+	player := server.CreatePlayer(t)
+	reed := markDeleted(apitest.NewRecord("reeds", nil))
+	proxy.Disconnect()
+
+	player.RefreshTokens()
+	player.PushRecords("reeds", reed)
+
+	assert.Equal(t, reed, player.PullRecord("reeds"))
+}
+
+func TestLocalEventsWorkWhileRedisIsDown(t *testing.T) {
 	server, proxy := startBehindRedisProxy(t, startServer(t))
 	player := server.CreatePlayer(t)
 	reed := markDeleted(apitest.NewRecord("reeds", nil))
@@ -51,7 +63,6 @@ func TestSyncAndLocalEventsWorkWhileRedisIsDown(t *testing.T) {
 	player.PushRecords("reeds", reed)
 
 	assert.Equal(t, recordsChangedEvent, socket.ReadEvent())
-	assert.Equal(t, reed, player.PullRecord("reeds"))
 }
 
 func TestCodeRequestWhileRedisIsDownKeepsThePreviousCode(t *testing.T) {

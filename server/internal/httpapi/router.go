@@ -39,7 +39,7 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
-// NewRouter returns the router for handlers. It believes X-Forwarded-For only from trustedProxies,
+// NewRouter returns the router for handlers. It accepts X-Forwarded-For only from trustedProxies,
 // which are IP addresses or CIDR ranges.
 func NewRouter(handlers *Handlers, trustedProxies []string, logger *slog.Logger) (*gin.Engine, error) {
 	router := gin.New()

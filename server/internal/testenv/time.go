@@ -9,7 +9,7 @@ import (
 // Timeout is how long a test waits for something that must happen. It allows for a loaded machine.
 const Timeout = 30 * time.Second
 
-// Clock stands still until it is advanced.
+// Clock returns a fixed time until Advance is called.
 type Clock struct {
 	startTime time.Time
 	elapsed   atomic.Int64
