@@ -127,7 +127,7 @@ describe('backup status', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks for sign-in when the server ends the session', async () => {
+  it('asks for sign-in when the server ends the auth session', async () => {
     await renderSettings();
 
     server.endAuthSessions();

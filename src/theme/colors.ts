@@ -26,7 +26,7 @@ const LIGHT_COLORS = {
   dangerSoft: '#FBE9E5',
   /** Stars and chart marks. Its contrast is too low for text. */
   highlight: '#B8741A',
-  /** An unset star, a switch that is off, a sheet's handle. */
+  /** An unset star, or a switch that is off. */
   inactive: '#D3CCC0',
   switchThumb: '#FFFFFF',
   scrim: '#100F0D73',

@@ -101,7 +101,7 @@ describe('removing copies', () => {
         }),
     ],
   ])(
-    'a %s deleted on another device takes its audio along',
+    'deleting a %s on another device removes the local audio file',
     async (_name, deleteRecord) => {
       const deleteFile = jest.spyOn(secondFiles, 'deleteFile');
 

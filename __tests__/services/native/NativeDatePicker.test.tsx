@@ -16,7 +16,7 @@ const renderPicker = (onChange = jest.fn()) => {
   return screen.getByLabelText('Date opened');
 };
 
-test('configures the native view', () => {
+test('passes the date, limit, mode and theme to the native view', () => {
   expect(renderPicker().props).toMatchObject({
     date: '2027-01-05T00:00:00.000Z',
     maximumDate: '2027-01-08T00:00:00.000Z',

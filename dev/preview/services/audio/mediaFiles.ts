@@ -56,7 +56,9 @@ export const createBrowserMediaFiles = (): MediaFiles => ({
     if (response.status === 200) {
       const file = await readBody(response, onProgress);
       if (file.size !== expectedBytes) {
-        throw new Error(`Got ${file.size} bytes, expected ${expectedBytes}`);
+        throw new Error(
+          `Downloaded ${file.size} bytes, expected ${expectedBytes}`,
+        );
       }
       await mediaStore.writeBlob(recordingId, file);
     }
