@@ -68,11 +68,17 @@ it('delays a response by delayMs', async () => {
   await expect(request).rejects.toMatchObject({ name: 'TimeoutError' });
 });
 
-it('sets and clears a fault over HTTP', async () => {
+it('sets a fault over HTTP', async () => {
   await client.requestJson('PUT', '/dev/fault', { status: 503 });
+
   expect(await getStatus()).toBe(503);
+});
+
+it('clears a fault over HTTP', async () => {
+  await client.requestJson('PUT', '/dev/fault', { status: 503 });
 
   await client.requestJson('DELETE', '/dev/fault');
+
   expect(await getStatus()).toBe(200);
 });
 

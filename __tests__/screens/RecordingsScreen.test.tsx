@@ -172,16 +172,25 @@ describe('one recording', () => {
     );
   });
 
-  test('deleting the one that plays stops it and removes its file', async () => {
-    const { services } = await renderRecordings([latest]);
+  const deletePlayingRecording = async () => {
+    const runtime = await renderRecordings([latest]);
     await pressButton('Play');
-
     await pressButton(/Options for Tue 7 Jan/);
     await pressButton('Delete');
     await pressButton('Delete recording');
+    await screen.findByText(/0:00 \/ 0:45/);
+    return runtime;
+  };
 
-    expect(await screen.findByText(/0:00 \/ 0:45/)).toBeOnTheScreen();
+  test('deleting the playing recording stops playback', async () => {
+    await deletePlayingRecording();
+
     await expectAudible();
+  });
+
+  test('deleting the playing recording removes its file', async () => {
+    const { services } = await deletePlayingRecording();
+
     expect(await services.audio.mediaFiles.listRecordingIds()).toEqual([]);
   });
 

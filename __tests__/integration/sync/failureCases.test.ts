@@ -258,7 +258,17 @@ describe('with two devices', () => {
     expect(await fetchNotes(tablet)).toBe('before\ufffdafter');
   });
 
-  it('a rejected record is reported, and does not stop the others', async () => {
+  it('a rejected record is reported', async () => {
+    await insertRecords(phone.database, {
+      reeds: [buildReedRecord({ label: '' })],
+    });
+
+    await syncDevices(phone);
+
+    expect(phone.store.getState().backup.rejectedCount).toBe(1);
+  });
+
+  it('a rejected record does not stop the others', async () => {
     await insertRecords(phone.database, {
       reeds: [
         buildReedRecord({ label: '' }),
@@ -268,7 +278,6 @@ describe('with two devices', () => {
 
     await syncDevices(phone, tablet);
 
-    expect(phone.store.getState().backup.rejectedCount).toBe(1);
     expect(await fetchReedLabels(tablet)).toEqual(['Shared', 'Valid']);
   });
 });

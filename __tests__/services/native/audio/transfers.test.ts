@@ -110,12 +110,19 @@ describe('a download', () => {
     expect(await mediaFiles.listRecordingIds()).toEqual(['first']);
   });
 
-  test('reports progress, and is not listed before it ends', async () => {
+  test('reports progress', () => {
     mockDownload(400, createPendingPromise);
 
     mediaFiles.downloadFile(REQUEST);
 
     expect(REQUEST.onProgress).toHaveBeenLastCalledWith(400);
+  });
+
+  test('is not listed before it ends', async () => {
+    mockDownload(400, createPendingPromise);
+
+    mediaFiles.downloadFile(REQUEST);
+
     expect(await mediaFiles.listRecordingIds()).toEqual([]);
   });
 
