@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { clickButton } from './steps/controls';
 import { getReedRow } from './steps/reeds';
 import { openExportImport, pickSheet } from './steps/spreadsheets';
 import { expect, test } from './support/fixtures';
@@ -12,30 +13,28 @@ Date;Reed;Minutes;Rating
 test('a player’s own sheet goes in, and its export adds nothing twice', async ({
   page,
 }) => {
-  const clickButton = (name: string) =>
-    page.getByRole('button', { name }).click();
   await page.goto('/');
-  await clickButton('Continue without an account');
+  await clickButton(page, 'Continue without an account');
 
   await openExportImport(page);
   await pickSheet(page, OWN_SHEET);
-  await clickButton('Continue');
-  await clickButton('Day first');
-  await clickButton('Tenor sax');
-  await clickButton('Import 2 sessions');
-  await clickButton('See your reeds');
+  await clickButton(page, 'Continue');
+  await clickButton(page, /^Day first/);
+  await clickButton(page, 'Tenor sax');
+  await clickButton(page, 'Import 2 sessions');
+  await clickButton(page, 'See your reeds');
   await expect(getReedRow(page, 'Légère')).toContainText('2 sessions');
 
   await openExportImport(page);
   const download = page.waitForEvent('download');
-  await clickButton('Export 2 sessions');
+  await clickButton(page, 'Export 2 sessions');
   const exportedBytes = await readFile(await (await download).path());
   expect(exportedBytes.toString()).toContain(
     '2024-04-05,12:00:00,Légère,,12.5,5,Tenor sax',
   );
 
   await pickSheet(page, exportedBytes);
-  await clickButton('Continue');
+  await clickButton(page, 'Continue');
   await expect(
     page.getByRole('radio', { name: 'Already there: 2' }),
   ).toBeChecked();

@@ -10,9 +10,7 @@ import type { NotificationPermission } from '@services/types';
 
 import { mockAppState } from '../support/appState';
 import { pressButton, renderApp } from '../support/renderApp';
-import { createTestServices } from '../support/services';
-
-const GRANTED = { isGranted: true, canScheduleExactly: true };
+import { createTestServices, GRANTED } from '../support/services';
 
 const openAlerts = (overrides: Partial<NotificationPermission> = {}) => {
   const services = createTestServices();

@@ -1,15 +1,10 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { countRecords, fetchRecords } from '@database/queries';
 import type { PickedFile } from '@services/types';
 
 import { failNextWrite } from '../support/database';
+import { chooseOption } from '../support/interactions';
 import { buildReedRecord } from '../support/records';
 import { pressButton, renderApp } from '../support/renderApp';
 import { buildPickedFile, buildSessionSheet } from '../support/spreadsheets';
@@ -34,9 +29,6 @@ const continueWithText = async (text: string) => {
   await pressButton('Continue');
   return app;
 };
-
-const pressRadio = async (name: string) =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 
 describe('export', () => {
   it('shares the reeds as a CSV file', async () => {
@@ -73,7 +65,7 @@ describe('column match', () => {
   it('names a missing column and blocks Continue', async () => {
     await pickFile(buildPickedFile('Date,Reed,Played\n2024-03-14,A,45'));
 
-    await pressRadio('Sessions');
+    await chooseOption('Sessions');
 
     expect(screen.getByText('Choose a column for Minutes.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
@@ -83,7 +75,7 @@ describe('column match', () => {
     await pickFile(buildPickedFile(`Date,Reed,Played,Rating\n${ROW}`));
 
     await pressButton('Played, left out');
-    await pressRadio('Minutes');
+    await chooseOption('Minutes');
     await pressButton('Continue');
 
     expect(await screen.findByText('14 Mar 2024 · 45 min')).toBeOnTheScreen();

@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecording } from '@database/recordings';
 import type { Recording } from '@domain/records';
@@ -12,6 +6,7 @@ import { mediaChanged } from '@store/mediaSlice';
 import { preferencesChanged } from '@store/preferencesSlice';
 
 import { insertRecords } from '../support/database';
+import { chooseOption } from '../support/interactions';
 import { buildRecordedReed, startTestSession } from '../support/recording';
 import { pressButton, renderScreens } from '../support/renderApp';
 import { createTestRuntime } from '../support/runtime';
@@ -56,9 +51,6 @@ const expectAudible = (...recordings: Recording[]) =>
         .map(({ props }) => props.uri),
     ).toEqual(recordings.map(({ id }) => `file:///recordings/${id}.m4a`)),
   );
-
-const pressRadio = (name: string) =>
-  userEvent.press(screen.getByRole('radio', { name }));
 
 const renderComparison = async () => {
   const runtime = await renderRecordings();
@@ -227,7 +219,7 @@ describe('A/B', () => {
     await expectAudible(latest);
     const [{ props: firstProps }, { props: secondProps }] = getPlayers();
 
-    await pressRadio('Listen to B');
+    await chooseOption('Listen to B');
 
     expect(getPlayers().map(({ props }) => props)).toMatchObject([
       { uri: firstProps.uri, isPlaying: true, volume: 0 },

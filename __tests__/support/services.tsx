@@ -11,7 +11,7 @@ import type {
 import { createTestAudioDevices } from './audioDevices';
 import { createSqliteFactory } from './database';
 
-const GRANTED = { isGranted: true, canScheduleExactly: true };
+export const GRANTED = { isGranted: true, canScheduleExactly: true };
 
 export const createMemoryStorage = () => {
   const values = new Map<string, string>();

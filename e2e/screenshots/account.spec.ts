@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { runQuery } from '../../dev/goServer/postgres';
+import { clickButton, openTab } from '../steps/controls';
 import { addReed } from '../steps/reeds';
 import { completeSignIn, requestCode, signIn } from '../steps/signIn';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const EMAIL = 'player@example.com';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 
 const reopenSettings = async (page: Page) => {
   await page.goto('/');

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { MAX_POSTS_PER_HOUR } from '@domain/community';
 
 import { createSignedInClient } from '../../dev/apiClient';
@@ -12,19 +10,12 @@ import {
   openThread,
   sendReply,
 } from '../steps/community';
+import { clickButton } from '../steps/controls';
 import { signIn } from '../steps/signIn';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const THREAD_TITLE = 'Only three good reeds in a box of ten';
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const captureWhenVisible = async (page: Page, text: string, name: string) => {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, name);
-};
 
 test('reading and searching while signed out', async ({ page, server }) => {
   await seedCommunity(server);

@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 import times from 'lodash/times';
 
+import { clickButton } from '../steps/controls';
 import { addReed, closeReed, getReedRow, openReed } from '../steps/reeds';
 import { playSession } from '../steps/sessions';
 import { openExportImport, pickSheet } from '../steps/spreadsheets';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const chooseOption = (page: Page, name: string) =>
   page.getByRole('radio', { name }).click();

@@ -1,13 +1,6 @@
-import type { Page } from '@playwright/test';
-
+import { clickButton, openTab } from '../steps/controls';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
-
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 
 test.describe('with the demo journal', () => {
   test.beforeEach(async ({ page }) => {
@@ -17,7 +10,7 @@ test.describe('with the demo journal', () => {
 
   test('settings and retire rules', async ({ page }) => {
     await captureScreen(page, 'settings');
-    await clickButton(page, 'Retire rules');
+    await clickButton(page, /^Retire rules/);
     await captureScreen(page, 'retire-rules');
   });
 
@@ -30,9 +23,9 @@ test.describe('with the demo journal', () => {
   }
 
   test('routines and their editor', async ({ page }) => {
-    await clickButton(page, 'Break-in routines');
+    await clickButton(page, /^Break-in routines/);
     await captureScreen(page, 'routines');
-    await clickButton(page, 'Five gentle days');
+    await clickButton(page, /^Five gentle days/);
     await captureScreen(page, 'routine-editor');
     await clickButton(page, 'Options for step 2');
     await captureScreen(page, 'routine-step-options');
@@ -43,7 +36,7 @@ test.describe('with the demo journal', () => {
   });
 
   test('setup', async ({ page }) => {
-    await clickButton(page, 'Instruments & mouthpieces');
+    await clickButton(page, /^Instruments & mouthpieces/);
     await captureScreen(page, 'setup');
     await clickButton(page, /^Buffet R13/);
     await captureScreen(page, 'setup-instrument');
@@ -54,10 +47,10 @@ test('empty routines and setup', async ({ page }) => {
   await page.goto('/');
   await clickButton(page, 'Continue without an account');
   await openTab(page, 'Settings');
-  await clickButton(page, 'Instruments & mouthpieces');
+  await clickButton(page, /^Instruments & mouthpieces/);
   await captureScreen(page, 'setup-empty');
   await clickButton(page, 'Back');
-  await clickButton(page, 'Break-in routines');
+  await clickButton(page, /^Break-in routines/);
   await captureScreen(page, 'routines-empty');
   await clickButton(page, 'New routine');
   await clickButton(page, 'Save routine');

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { clickButton } from '../steps/controls';
 import { openExportImport, pickSheet } from '../steps/spreadsheets';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
+import { test } from '../support/fixtures';
 
 const OWN_SHEET = `Spring reeds
 Date,Name,Played,Stars,Comments,Weather
@@ -12,14 +11,6 @@ Date,Name,Played,Stars,Comments,Weather
 06/04/2024,Blue box #1,30,8,,Dry
 07/04/2024,Blue box #2,25,,,Dry
 Total,,195,,,`;
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name }).click();
-
-const captureStep = async (page: Page, text: string, name: string) => {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureScreen(page, name);
-};
 
 test('export and import', async ({ page }) => {
   await page.goto('/?demo');
@@ -37,26 +28,38 @@ test.describe('in an empty app', () => {
   test('import steps', async ({ page }) => {
     await captureScreen(page, 'export-import-empty');
     await pickSheet(page, OWN_SHEET);
-    await captureStep(page, 'Choose a column for', 'import-match-incomplete');
+    await captureWhenVisible(
+      page,
+      'Choose a column for',
+      'import-match-incomplete',
+    );
     await clickButton(page, 'Played, left out');
     await captureScreen(page, 'import-match-options');
     await page.getByRole('radio', { name: 'Minutes' }).click();
     await captureScreen(page, 'import-match');
     await clickButton(page, 'Continue');
-    await captureStep(page, 'Which date is', 'import-question-date');
-    await clickButton(page, 'Day first');
-    await captureStep(page, 'How long is', 'import-question-duration');
-    await clickButton(page, 'Hours and minutes');
-    await captureStep(page, 'Which instrument?', 'import-question-instrument');
+    await captureWhenVisible(page, 'Which date is', 'import-question-date');
+    await clickButton(page, /^Day first/);
+    await captureWhenVisible(page, 'How long is', 'import-question-duration');
+    await clickButton(page, /^Hours and minutes/);
+    await captureWhenVisible(
+      page,
+      'Which instrument?',
+      'import-question-instrument',
+    );
     await clickButton(page, 'Clarinet');
-    await captureStep(page, 'Line 6', 'import-preview-unreadable');
+    await captureWhenVisible(page, 'Line 6', 'import-preview-unreadable');
     await page.getByRole('radio', { name: 'To add' }).click();
     await captureScreen(page, 'import-preview');
     await clickButton(page, 'Import 4 sessions');
-    await captureStep(page, 'It’s in your journal', 'import-done');
+    await captureWhenVisible(page, 'It’s in your journal', 'import-done');
     await pickSheet(page, 'Reed,Instrument\nBlue box #1,Clarinet');
     await clickButton(page, 'Continue');
-    await captureStep(page, 'Nothing to add', 'import-preview-nothing-new');
+    await captureWhenVisible(
+      page,
+      'Nothing to add',
+      'import-preview-nothing-new',
+    );
   });
 
   test('import progress', async ({ page }) => {
@@ -64,7 +67,7 @@ test.describe('in an empty app', () => {
       'File.prototype.arrayBuffer = () => new Promise(() => {}); null',
     );
     await pickSheet(page, OWN_SHEET);
-    await captureStep(page, 'Reading your sheet', 'import-progress');
+    await captureWhenVisible(page, 'Reading your sheet', 'import-progress');
   });
 
   test('import refusals', async ({ page }) => {
@@ -78,7 +81,7 @@ test.describe('in an empty app', () => {
     ] as const;
     for (const [name, text, content] of refusals) {
       await pickSheet(page, content);
-      await captureStep(page, text, `import-refusal-${name}`);
+      await captureWhenVisible(page, text, `import-refusal-${name}`);
     }
   });
 });

@@ -71,3 +71,14 @@ export const captureScreen = async (page: Page, name: string) => {
   }
   await applyVariant(page, VARIANTS[0]);
 };
+
+export const captureWhenVisible = async (
+  page: Page,
+  text: string,
+  name: string,
+) => {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await captureScreen(page, name);
+};

@@ -1,0 +1,7 @@
+import type { Page } from '@playwright/test';
+
+export const clickButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
