@@ -15,6 +15,7 @@ import { buildRecord, saveRecords, updateRecord } from './writes';
 
 const UPLOAD_FAILURES_KEY = 'uploadFailures';
 const LATEST_FIRST = Q.sortBy('recorded_at', Q.desc);
+const IS_NOT_UPLOADED = Q.where('remote_path', null);
 
 /** Deleting a reed hides its recordings. */
 export const RECORDING_TABLES: TableName[] = ['recordings', 'reeds'];
@@ -91,7 +92,7 @@ export const fetchPendingRecordingIds = (
   fetchRecordIds(
     database,
     'recordings',
-    Q.where('remote_path', null),
+    IS_NOT_UPLOADED,
     Q.on('sessions', 'is_deleted', false),
   );
 
@@ -102,7 +103,7 @@ export const fetchUploadableRecordingIds = (
   fetchRecordIds(
     database,
     'recordings',
-    Q.where('remote_path', null),
+    IS_NOT_UPLOADED,
     Q.where('_status', 'synced'),
     Q.sortBy('recorded_at'),
   );
