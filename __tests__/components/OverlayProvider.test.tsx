@@ -104,7 +104,7 @@ describe('useToast', () => {
     );
   });
 
-  it('lies between the header buttons and passes touches through', async () => {
+  it('leaves the header buttons usable', async () => {
     renderComponent(<SaveButton />);
 
     await pressButton('Save');
