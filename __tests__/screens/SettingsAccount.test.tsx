@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { lastValueFrom, Subject } from 'rxjs';
 
+import { startSession } from '@database/runningSession';
+
 import {
   createFakeServer,
   type FakeServer,
@@ -245,4 +247,15 @@ describe('deleting the account', () => {
       await screen.findByText(/Couldn’t delete your account/),
     ).toBeOnTheScreen();
   });
+});
+
+it('offers no sign-out retry when only a running session is at stake', async () => {
+  await startSession(device.database, reed.id, Date.now());
+  await renderSettings();
+
+  await pressButton(/^Sign out/);
+  await pressButton('Back up and sign out');
+  await screen.findByText(/Stop the session first to keep it/);
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
 });

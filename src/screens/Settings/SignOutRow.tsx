@@ -5,7 +5,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { BottomSheet } from '@components/BottomSheet';
 import { Button } from '@components/Button';
 import { ListRow } from '@components/ListRow';
-import { describePendingBackup } from '@domain/backup';
+import {
+  describePendingBackup,
+  hasPendingUploads,
+  type PendingBackup,
+} from '@domain/backup';
 import { useAppSelector } from '@hooks/useAppSelector';
 
 import { useSignOut } from './useSignOut';
@@ -14,6 +18,13 @@ const SIGNED_IN_MESSAGE =
   'Your journal and recordings are backed up first, then removed from this phone. Sign in again to get them back.';
 const SIGN_IN_REQUIRED_MESSAGE =
   'Your journal and recordings will be removed from this phone. Reedwell can’t check your backup unless you sign in again first.';
+
+const describeSignOutLoss = (pending: PendingBackup): string => {
+  const warning = `If you sign out now, you lose ${describePendingBackup(pending)} for good.`;
+  return pending.hasRunningSession
+    ? `${warning} Stop the session first to keep it.`
+    : warning;
+};
 
 /** For a journal that belongs to an account. */
 export const SignOutRow = (): ReactElement => {
@@ -29,7 +40,7 @@ export const SignOutRow = (): ReactElement => {
   const sheetContent = pending
     ? {
         title: 'Not everything is backed up',
-        message: `If you sign out now, you lose ${describePendingBackup(pending)} for good.`,
+        message: describeSignOutLoss(pending),
         footer: (
           <>
             <Button
@@ -43,7 +54,7 @@ export const SignOutRow = (): ReactElement => {
               variant="secondary"
               label="Try again"
               isBusy={signOut.isRunning}
-              isDisabled={!profile}
+              isDisabled={!profile || !hasPendingUploads(pending)}
               onPress={signOut.run}
             />
             <Button

@@ -33,7 +33,11 @@ export const describeBackup = (
         subtitle: 'Saved only on this phone',
       };
     case 'signInRequired':
-      return { title: 'Sign-in needed', subtitle: progressText };
+      return {
+        title: 'Sign-in needed',
+        // The account may be deleted, so the last backup may not exist.
+        subtitle: hasPendingUploads(pending) ? waitingText : 'Backup is paused',
+      };
     case 'offline':
       return { title: 'Offline', subtitle: progressText };
     case 'restoring':
