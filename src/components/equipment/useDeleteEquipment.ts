@@ -4,9 +4,16 @@ import { useAction } from '@hooks/useAction';
 import { useConfirm } from '@hooks/useConfirm';
 import { useRuntime } from '@hooks/useRuntime';
 
+const MESSAGES = {
+  instruments:
+    'You won’t be able to choose it, or anything listed under it, again. Past sessions keep their names.',
+  mouthpieces:
+    'You won’t be able to choose it again. Past sessions keep its name.',
+};
+
 /** Returns a function that deletes a record of `table` after a confirmation. */
 export const useDeleteEquipment = (
-  table: 'instruments' | 'mouthpieces',
+  table: keyof typeof MESSAGES,
 ): ((record: Instrument | Mouthpiece) => Promise<void>) => {
   const { database } = useRuntime();
   const confirm = useConfirm();
@@ -14,8 +21,7 @@ export const useDeleteEquipment = (
   return useAction(async ({ id, name }: Instrument | Mouthpiece) => {
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
-      message:
-        'You won’t be able to choose it again. Past sessions keep its name.',
+      message: MESSAGES[table],
       confirmLabel: 'Delete',
       isDestructive: true,
     });
