@@ -107,6 +107,17 @@ describe('figures and tabs', () => {
     expect(screen.getByText('2 sessions · 20 min')).toBeVisible();
   });
 
+  it('keeps a completed break-in in the history after its routine is deleted', async () => {
+    const routine = buildRoutine({ deleted: true });
+    await renderDetail({
+      routines: [routine],
+      reeds: [{ ...reed, routineId: routine.id }],
+      sessions: [buildBreakInSession(routine, { reedId, stepCount: 1 })],
+    });
+
+    expect(await screen.findByText('Broken in')).toBeVisible();
+  });
+
   it('shows the notes', async () => {
     await renderDetail();
 
@@ -170,6 +181,15 @@ describe('retirement', () => {
     expect(
       await screen.findByText('Last 5 ratings average 2.2, below your 2.5'),
     ).toBeVisible();
+  });
+
+  it('shows no life left beside a retire hint', async () => {
+    const sessions = buildRatedSessions([1, 1, 1, 1, 1], { reedId });
+    await renderDetail({ sessions }, { retireMaxHours: 10 });
+
+    await screen.findByText('Time to retire');
+
+    expect(screen.queryByText('Life left')).toBeNull();
   });
 
   it('shows hours just over the limit as more than the limit', async () => {

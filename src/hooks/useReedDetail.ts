@@ -8,8 +8,8 @@ import {
   fetchEquipment,
   type Equipment,
 } from '@database/equipment';
-import { REED_TABLES } from '@database/reedQueries';
-import { findReedWithRoutine } from '@database/sessionContext';
+import { fetchRecordsIncludingDeleted } from '@database/queries';
+import { findReed, REED_TABLES } from '@database/reedQueries';
 import type { Adjustment, Routine, TableName } from '@domain/records';
 import type { Reed } from '@domain/reed';
 
@@ -32,12 +32,15 @@ const findReedDetail = async (
   database: Database,
   reedId: string,
 ): Promise<ReedDetail | null> => {
-  const [reedWithRoutine, adjustments, equipment] = await Promise.all([
-    findReedWithRoutine(database, reedId),
+  const [reed, routines, adjustments, equipment] = await Promise.all([
+    findReed(database, reedId),
+    // The history still names a routine that was deleted after the break-in.
+    fetchRecordsIncludingDeleted(database, 'routines'),
     fetchAdjustments(database, reedId),
     fetchEquipment(database),
   ]);
-  return reedWithRoutine && { ...reedWithRoutine, adjustments, equipment };
+  const routine = routines.find(({ id }) => id === reed?.routineId) ?? null;
+  return reed && { reed, routine, adjustments, equipment };
 };
 
 /** The data is null once the reed is deleted, here or on another device. */

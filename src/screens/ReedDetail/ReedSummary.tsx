@@ -50,12 +50,15 @@ export const ReedSummary = ({
       <MetricRow
         metrics={[
           { label: 'Average', value: formatRating(reed.averageRating) },
-          { label: 'Sessions', value: formatInteger(reed.sessionCount) },
+          {
+            label: reed.sessionCount === 1 ? 'Session' : 'Sessions',
+            value: formatInteger(reed.sessionCount),
+          },
           { label: 'Hours', value: formatHours(reed.totalDurationSec / 3600) },
         ]}
       />
       <RatingsCard reed={reed} adjustments={adjustments} today={today} />
-      {lifespan && (
+      {lifespan && !reed.retireHint && (
         <LifespanCard
           totalDurationSec={reed.totalDurationSec}
           lifespan={lifespan}

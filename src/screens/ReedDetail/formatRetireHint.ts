@@ -1,13 +1,17 @@
 import ceil from 'lodash/ceil';
 import floor from 'lodash/floor';
+import round from 'lodash/round';
 
 import type { RetireHint } from '@domain/retirement';
 import { formatRating } from '@utils/formatNumber';
 
-/** Rounds away from the limit, so that the two figures never read as equal. */
+/** Rounds so that the figure never reads as equal to its limit. */
 export const formatRetireHint = (hint: RetireHint): string => {
   if (hint.type === 'hours') {
-    return `Played for ${ceil(hint.totalHours, 1)} h, over your limit of ${hint.maxHours} h`;
+    const roundedHours = round(hint.totalHours, 1);
+    const hours =
+      roundedHours > hint.maxHours ? roundedHours : ceil(hint.totalHours, 1);
+    return `Played for ${hours} h, over your limit of ${hint.maxHours} h`;
   }
   const { ratingCount, averageRating, minRating } = hint;
   return ratingCount === 1
