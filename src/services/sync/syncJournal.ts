@@ -6,6 +6,7 @@ import { hasErrorCode } from '@api/errors';
 import type { PullPage, RejectedRecord } from '@api/generated/types.gen';
 import type { SyncApi } from '@api/syncApi';
 import { markAllRecordsUnsynced } from '@database/allRecords';
+import { mergeEquipment } from '@database/mergeEquipment';
 import { readSyncMetadata, writeSyncMetadata } from '@database/syncMetadata';
 import { fetchUnsyncedRecords } from '@database/unsyncedRecords';
 
@@ -44,6 +45,9 @@ const storePage = async (
   await applyChanges(database, page.changes, { isRestoring });
   await writeSyncMetadata(database, 'cursor', page.cursor);
 
+  if (isRestoring && !page.hasMore) {
+    await mergeEquipment(database);
+  }
   if (isRestoring) {
     await writeSyncMetadata(database, 'isRestored', !page.hasMore);
     onPageRestored?.(page);
