@@ -150,6 +150,7 @@ paths:
       operationId: updateProfile
       tags: [account]
       summary: Set the display name, on earlier posts too
+      description: The name "Deleted player" is reserved, in any letter case.
       requestBody:
         required: true
         content:
